@@ -1,0 +1,33 @@
+import { parseOccurrenceId } from '@/lib/schedule/recurrence';
+import { cancelOccurrence, removeSeriesTail } from '@/lib/schedule/seriesChanges';
+import type { EditScope } from '@/lib/schedule/types';
+import type { Services } from '@/services';
+
+import {
+  commitOccurrences,
+  commitScheduleChange,
+  type CommittedScheduleChange,
+} from './shared/commitScheduleChange';
+import { readSeriesRows } from './shared/readSeriesRows';
+import { getEditableBlock } from './shared/scheduleGuards';
+
+export interface DeleteBlockRequest {
+  occurrenceId: string;
+  scope: EditScope;
+}
+
+/** Removes a block, or its series from that date on, from the timetable. Check-ins stay. */
+export function deleteBlock(
+  services: Services,
+  { occurrenceId, scope }: DeleteBlockRequest,
+): Promise<CommittedScheduleChange> {
+  return services.database.runTransaction(async (executor) => {
+    const now = services.clock.getNow();
+    const block = await getEditableBlock(executor, occurrenceId, now);
+    if (scope === 'occurrence') return commitOccurrences(executor, now, [cancelOccurrence(block)]);
+
+    const before = await readSeriesRows(executor, parseOccurrenceId(block.id).seriesId, block.date);
+    const after = removeSeriesTail(before, block.date);
+    return commitScheduleChange(executor, now, { before, after });
+  });
+}

@@ -1,0 +1,94 @@
+import max from 'lodash/max';
+import uniq from 'lodash/uniq';
+
+import {
+  addDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  type LocalDate,
+  toSingleDateRange,
+} from '@/lib/date/localDate';
+import { AppError } from '@/lib/errors/AppError';
+import { generateOccurrences, listOccurrences } from '@/lib/schedule/occurrences';
+import { findOverlaps } from '@/lib/schedule/overlap';
+import { expandTemplates } from '@/lib/schedule/recurrence';
+import { toScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
+import { cancelOccurrence, replaceSeriesTail } from '@/lib/schedule/seriesChanges';
+import { findLastStoredDate, listDayOffDates, listRecurringTemplates } from '@/lib/schedule/sql';
+import type { BlockOccurrence, BlockTemplate, ScheduleChange } from '@/lib/schedule/types';
+import type { SqlExecutor } from '@/services/Database';
+
+import { readSeriesRows } from '../shared/readSeriesRows';
+
+interface SeriesOptions {
+  today: LocalDate;
+  skipOverlappingDates: boolean;
+}
+
+/**
+ * Returns a range that contains every distinct overlap `template` can have. After the last stored
+ * occurrence and the last series start, the schedule repeats weekly, so one more week suffices.
+ */
+async function getCheckedRange(
+  executor: SqlExecutor,
+  { startDate, recurrence }: BlockTemplate,
+  generatedThroughDate: LocalDate,
+): Promise<DateRange> {
+  if (recurrence === 'none') return toSingleDateRange(startDate);
+  const otherTemplates = await listRecurringTemplates(executor, startDate);
+  const lastIrregularDate = max([
+    startDate,
+    generatedThroughDate,
+    await findLastStoredDate(executor),
+    ...otherTemplates.map((template) => template.startDate),
+  ]);
+  return { startDate, endDate: addDays(lastIrregularDate ?? startDate, DAYS_PER_WEEK) };
+}
+
+/** Returns the dates on which `candidates` overlap single blocks. Throws if they overlap a series. */
+async function listOverlappingDates(
+  executor: SqlExecutor,
+  candidates: BlockOccurrence[],
+  range: DateRange,
+): Promise<LocalDate[]> {
+  const overlaps = findOverlaps(candidates, await listOccurrences(executor, range));
+  const overlappedOccurrences = overlaps.map((overlap) => overlap.existing);
+  const blocks = await toScheduledBlocks(executor, overlappedOccurrences);
+
+  const seriesBlock = blocks.find((block) => block.isRecurring && !block.overridden);
+  if (seriesBlock) {
+    throw new AppError(
+      { code: 'series_overlap', taskName: seriesBlock.taskName },
+      `series overlaps template ${seriesBlock.templateId} on ${seriesBlock.date}`,
+    );
+  }
+  return uniq(blocks.map((block) => block.date)).sort();
+}
+
+/** Returns the change that puts `template` in force for its series from `template.startDate`. */
+export async function planSeriesChange(
+  executor: SqlExecutor,
+  template: BlockTemplate,
+  { today, skipOverlappingDates }: SeriesOptions,
+): Promise<ScheduleChange> {
+  const generatedThroughDate = await generateOccurrences(executor, today);
+  const range = await getCheckedRange(executor, template, generatedThroughDate);
+  const before = await readSeriesRows(executor, template.seriesId, template.startDate);
+  const generated = expandTemplates([template], range, await listDayOffDates(executor, range));
+  const after = replaceSeriesTail(before, template, generated);
+  if (template.recurrence === 'none') return { before, after };
+
+  const dates = await listOverlappingDates(executor, after.occurrences, range);
+  if (dates.length > 0 && !skipOverlappingDates) {
+    throw new AppError(
+      { code: 'series_overlaps_blocks', dates },
+      `series overlaps single blocks on ${dates.join(', ')}`,
+    );
+  }
+
+  const occurrences = after.occurrences.flatMap((occurrence) => {
+    if (dates.includes(occurrence.date)) return cancelOccurrence(occurrence);
+    return occurrence.overridden || occurrence.date <= generatedThroughDate ? occurrence : [];
+  });
+  return { before, after: { ...after, occurrences } };
+}

@@ -1,0 +1,34 @@
+import { deleteRows, upsertRows } from '@/database/tables';
+import type { Services } from '@/services';
+import type { SqlExecutor } from '@/services/Database';
+
+// The file system has no transactions. A path is recorded while no row references its file, so a
+// process killed between a file operation and its commit leaves no orphan after the next launch.
+
+export function markFilesForDeletion(executor: SqlExecutor, paths: string[]): Promise<void> {
+  const rows = paths.map((path) => ({ path }));
+  return upsertRows(executor, 'PendingFileDeletion', rows);
+}
+
+export function unmarkFilesForDeletion(executor: SqlExecutor, paths: string[]): Promise<void> {
+  return deleteRows(executor, 'PendingFileDeletion', 'path', paths);
+}
+
+/** Deletes marked files. A failure is logged, and the marks stay for the next launch. */
+export async function deleteMarkedFiles(services: Services, paths: string[]): Promise<void> {
+  try {
+    for (const path of paths) await services.fileStore.deleteFile(path);
+    await services.database.runExclusive((executor) => unmarkFilesForDeletion(executor, paths));
+  } catch (error) {
+    services.logger.logError('deleteMarkedFiles', error);
+  }
+}
+
+/** Runs at launch only: at any later time a marked file can belong to a check-in being saved. */
+export async function deleteAllMarkedFiles(services: Services): Promise<void> {
+  const rows = await services.database.runExclusive((executor) =>
+    executor.getRows<{ path: string }>('SELECT path FROM PendingFileDeletion'),
+  );
+  const paths = rows.map((row) => row.path);
+  await deleteMarkedFiles(services, paths);
+}

@@ -1,0 +1,24 @@
+import type { SqlExecutor } from '@/services/Database';
+
+import { deleteRows, upsertRows } from './tables';
+
+type MetadataKey = 'generatedThroughDate' | 'photoDirectory' | 'checkInDraft';
+
+export async function getMetadata(executor: SqlExecutor, key: MetadataKey): Promise<string | null> {
+  const [row] = await executor.getRows<{ value: string }>(
+    'SELECT value FROM Metadata WHERE key = ?',
+    [key],
+  );
+  return row?.value ?? null;
+}
+
+/** Stores `value` under `key`; null deletes the entry. */
+export function setMetadata(
+  executor: SqlExecutor,
+  key: MetadataKey,
+  value: string | null,
+): Promise<void> {
+  return value === null
+    ? deleteRows(executor, 'Metadata', 'key', [key])
+    : upsertRows(executor, 'Metadata', [{ key, value }]);
+}

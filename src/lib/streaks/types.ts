@@ -1,0 +1,12 @@
+import type { LocalDate } from '@/lib/date/localDate';
+
+export type StreakState = 'done' | 'missed' | 'mended';
+
+/** A scheduled day of a task. A day that can still become done or missed has no row. */
+export interface StreakDay {
+  taskId: string;
+  date: LocalDate;
+  state: StreakState;
+}
+
+export type TaskDate = Pick<StreakDay, 'taskId' | 'date'>;

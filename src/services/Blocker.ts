@@ -1,0 +1,4 @@
+export interface Blocker {
+  isSupported(): boolean;
+  hasPermission(): Promise<boolean>;
+}

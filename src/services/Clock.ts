@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow(): Date;
+  /** Calls `listener` at the start of each minute. Returns the unsubscribe function. */
+  subscribeToMinuteTicks(listener: () => void): () => void;
+}

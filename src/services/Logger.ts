@@ -1,0 +1,3 @@
+export interface Logger {
+  logError(operationName: string, error: unknown): void;
+}

@@ -1,0 +1,5 @@
+import type { Logger } from '../Logger';
+
+export function createLogger(): Logger {
+  return { logError: (operationName, error) => console.error(`${operationName} failed:`, error) };
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string }): ReactNode {
+  if (message === undefined) return null;
+  return (
+    <Text aria-live="polite" variant="caption" color="error">
+      {message}
+    </Text>
+  );
+}

@@ -1,0 +1,50 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, MIN_TOUCH_SIZE } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+import { Text } from './Text';
+
+const EXIT_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Back' },
+  close: { icon: X, label: 'Close' },
+};
+
+interface StackHeaderProps {
+  title?: string;
+  exitButton?: keyof typeof EXIT_BUTTONS;
+  /** One trailing `IconButton`. */
+  children?: ReactNode;
+}
+
+export function StackHeader({ title, exitButton = 'back', children }: StackHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <IconButton {...EXIT_BUTTONS[exitButton]} onPress={navigateBack} />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text role="heading" variant="titleMedium" isCentered numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={styles.action}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 56,
+    paddingHorizontal: GUTTER,
+  },
+  title: { flex: 1 },
+  action: { width: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,77 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface StepperProps {
+  /** The accessible name of the value, such as "Start time". */
+  label: string;
+  value: number;
+  valueText: string;
+  limits: { min: number; max: number; step: number };
+  onChange: (value: number) => void;
+  onValuePress?: () => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  limits,
+  onChange,
+  onValuePress,
+}: StepperProps): ReactNode {
+  const valueElement = (
+    <Text
+      variant="bodyStrong"
+      isCentered
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      style={styles.valueText}
+    >
+      {valueText}
+    </Text>
+  );
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        variant="tonal"
+        label={`Decrease ${label.toLowerCase()}`}
+        disabled={value <= limits.min}
+        onPress={() => onChange(value - limits.step)}
+      />
+      {onValuePress ? (
+        <Touchable
+          aria-label={`${label}, ${valueText}`}
+          onPress={onValuePress}
+          style={styles.value}
+        >
+          {valueElement}
+        </Touchable>
+      ) : (
+        <View style={styles.value}>{valueElement}</View>
+      )}
+      <IconButton
+        icon={Plus}
+        variant="tonal"
+        label={`Increase ${label.toLowerCase()}`}
+        disabled={value >= limits.max}
+        onPress={() => onChange(value + limits.step)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -4 },
+  value: { justifyContent: 'center', minWidth: 78, minHeight: MIN_TOUCH_SIZE },
+  valueText: { fontSize: 16, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,121 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Amphora from 'lucide-react-native/icons/amphora';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Flag from 'lucide-react-native/icons/flag';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, TRANSITION_DURATION_MS } from '@/theme';
+
+import { Icon } from './Icon';
+import { PrimaryFill } from './PrimaryFill';
+import { useBottomInset } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TAB_BAR_HEIGHT = 72;
+const CONTENT_GAP = 12;
+const TIMING = { duration: TRANSITION_DURATION_MS };
+
+const TABS = [
+  { routeName: 'index', label: 'Timetable', icon: CalendarDays },
+  { routeName: 'goals', label: 'Goals', icon: Flag },
+  { routeName: 'collection', label: 'Collection', icon: Amphora },
+  { routeName: 'overview', label: 'Overview', icon: ChartColumn },
+  { routeName: 'settings', label: 'Settings', icon: Settings2 },
+];
+
+/** Returns the bottom padding that keeps a tab's content clear of the floating tab bar. */
+export function useTabBarInset(): number {
+  return useBottomInset() + TAB_BAR_HEIGHT + CONTENT_GAP;
+}
+
+interface TabProps {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
+  const styles = useStyles();
+  const indicatorStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSelected ? 1 : 0, TIMING),
+    transform: [{ scale: withTiming(isSelected ? 1 : 0.6, TIMING) }],
+  }));
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={styles.icon}>
+        <Animated.View style={[StyleSheet.absoluteFill, indicatorStyle]}>
+          <PrimaryFill />
+        </Animated.View>
+        <Icon icon={icon} color={isSelected ? 'onPrimary' : 'onSurfaceVariant'} size={21} />
+      </View>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'small'}
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const bottom = useBottomInset();
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ routeName, label, icon }) => (
+          <Tab
+            key={routeName}
+            label={label}
+            icon={icon}
+            isSelected={routeName === selectedRouteName}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: 12,
+  },
+  bar: {
+    flexDirection: 'row',
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  icon: { alignItems: 'center', justifyContent: 'center', width: 40, height: 40 },
+  label: { fontSize: 11, lineHeight: 14 },
+}));

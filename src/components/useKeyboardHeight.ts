@@ -1,0 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState((state) => (state.isVisible ? state.height : 0));
+}

@@ -1,0 +1,72 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+
+import { createDatabase } from '@/database/createDatabase';
+import type { Settings } from '@/lib/settings';
+import type { PlatformServices, Services } from '@/services';
+
+import { api } from './api';
+import { environmentSlice } from './slices/environment';
+import { settingsSlice } from './slices/settings';
+import { timetableSlice } from './slices/timetable';
+
+export interface RootState {
+  api: ReturnType<typeof api.reducer>;
+  environment: ReturnType<typeof environmentSlice.reducer>;
+  settings: Settings;
+  timetable: ReturnType<typeof timetableSlice.reducer>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
+
+export interface AppRuntime {
+  services: Services;
+  store: Store<RootState> & { dispatch: AppDispatch };
+  persistor: Persistor;
+  /** Resolves when the stored Settings are in the store. */
+  rehydration: Promise<void>;
+}
+
+function createStore(services: Services): AppRuntime['store'] {
+  // A rehydration timeout would replace the stored Settings with the defaults; 0 disables it.
+  const persistConfig = { key: 'settings', storage: services.settingsStorage, timeout: 0 };
+
+  const reducer = combineReducers({
+    api: api.reducer,
+    environment: environmentSlice.reducer,
+    settings: persistReducer(persistConfig, settingsSlice.reducer),
+    timetable: timetableSlice.reducer,
+  });
+
+  return configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks traverse every cached query result on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export function createRuntime(platformServices: PlatformServices): AppRuntime {
+  const { openSqlConnection, ...otherServices } = platformServices;
+  const services = { ...otherServices, database: createDatabase(openSqlConnection) };
+  const store = createStore(services);
+  const persistor = persistStore(store);
+  const rehydration = new Promise<void>((resolve) => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
+    });
+  });
+  return { services, store, persistor, rehydration };
+}

@@ -1,0 +1,26 @@
+import {
+  CHECK_IN_PAGE_SIZE,
+  type CheckInCursor,
+  type CheckInFilter,
+  listCheckInPage,
+} from '@/lib/checkIns/sql';
+import type { CheckInWithTask } from '@/lib/checkIns/types';
+
+import { api, createReadFn } from '../api';
+
+function getNextCursor(page: CheckInWithTask[]): CheckInCursor | undefined {
+  const lastRow = page[CHECK_IN_PAGE_SIZE - 1];
+  return lastRow && { date: lastRow.date, startMin: lastRow.startMin, id: lastRow.id };
+}
+
+export const { useListCheckInsInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listCheckIns: build.infiniteQuery<CheckInWithTask[], CheckInFilter, CheckInCursor | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: getNextCursor },
+      queryFn: createReadFn((executor, { queryArg, pageParam }) =>
+        listCheckInPage(executor, queryArg, pageParam),
+      ),
+      providesTags: ['CheckIn', 'Task'],
+    }),
+  }),
+});

@@ -1,0 +1,76 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import { StyleSheet } from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  useTheme as usePaperTheme,
+} from 'react-native-paper';
+
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
+import { FONT_FAMILIES } from './typography';
+
+export const GUTTER = 16;
+export const MIN_TOUCH_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 560;
+export const TRANSITION_DURATION_MS = 220;
+export const RADIUS = { block: 14, field: 16, card: 20, sheet: 26, pill: 999 };
+
+export interface AppTheme extends MD3Theme {
+  colors: MD3Theme['colors'] & Palette;
+  /** Values for the `boxShadow` style. */
+  shadows: { control: string; floating: string };
+}
+
+/** Appends `opacity` (0 to 1) to a six-digit `hexColor`. */
+export function applyOpacity(hexColor: string, opacity: number): string {
+  const alphaByte = Math.round(opacity * 255);
+  return hexColor + alphaByte.toString(16).padStart(2, '0');
+}
+
+function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+  // Each weight is a separate family, so Paper's own fontWeight values are reset.
+  const fonts = mapValues(baseTheme.fonts, (font) => ({
+    ...font,
+    fontFamily: font.fontWeight === '400' ? FONT_FAMILIES.regular : FONT_FAMILIES.semibold,
+    fontWeight: 'normal',
+    letterSpacing: 0,
+  })) as MD3Theme['fonts'];
+
+  return {
+    ...baseTheme,
+    fonts,
+    colors: {
+      ...baseTheme.colors,
+      ...palette,
+      onBackground: palette.onSurface,
+      onPrimaryContainer: palette.onSurface,
+      secondary: palette.primary,
+      secondaryContainer: palette.primaryContainer,
+      onSecondaryContainer: palette.onSurface,
+      elevation: mapValues(baseTheme.colors.elevation, () => palette.surface),
+    },
+    shadows: {
+      control: `0px 1px 3px ${applyOpacity(palette.shadow, 0.14)}`,
+      floating: `0px 6px 18px ${applyOpacity(palette.shadow, 0.16)}`,
+    },
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+
+export function useTheme(): AppTheme {
+  return usePaperTheme<AppTheme>().dark ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Returns a hook for a style sheet that is created once for each theme. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: AppTheme) => Styles,
+): () => Styles {
+  const getStyles = memoize((theme: AppTheme) => StyleSheet.create(createStyles(theme)));
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}

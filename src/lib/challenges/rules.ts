@@ -4,6 +4,7 @@ import type { Settings } from '@/lib/settings';
 
 import type { DailyChallenge, DayActivity } from './types';
 
+export const DAILY_CHALLENGE_COUNT = 3;
 export const KEEP_STREAK_MIN_LENGTH = 2;
 const CHECK_IN_COUNT_TARGET = 3;
 

@@ -1,0 +1,171 @@
+import { buildBlockInput } from '@dev/buildBlockInput';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import {
+  checkInAtStart,
+  createBlock,
+  getBlock,
+  listBlockSummaries,
+  readTable,
+  setClockTime,
+} from '@dev/testing/scheduleHelpers';
+
+import { insertRows } from '@/database/tables';
+import type { BlockInput } from '@/lib/schedule/blockInput';
+import type { EditScope } from '@/lib/schedule/types';
+
+import { deleteTask } from './deleteTask';
+import { saveBlock } from './saveBlock';
+import { deleteAllMarkedFiles } from './shared/pendingFileDeletions';
+
+const TODAY = '2027-02-01';
+
+let services: TestServices;
+let studyTaskId: string;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  await setClockTime(services, `${TODAY}T06:00`);
+  await createBlock(services, { taskName: 'Study', recurrence: 'daily' });
+  studyTaskId = (await getBlock(services, 'Study', TODAY)).taskId;
+});
+
+function checkInWithPhoto(taskName: string) {
+  const uri = services.fileStore.createTemporaryFile(new Uint8Array(1));
+  return checkInAtStart(services, taskName, TODAY, { photo: { uri, cropToSquare: false } });
+}
+
+async function editBlock(name: string, date: string, scope: EditScope, input: Partial<BlockInput>) {
+  const target = { occurrenceId: (await getBlock(services, name, date)).id, scope };
+  await saveBlock(services, { input: buildBlockInput({ recurrence: 'daily', ...input }), target });
+}
+
+it.each(['Task', 'BlockTemplate', 'BlockOccurrence', 'CheckIn', 'StreakDay'] as const)(
+  'deletes the rows of the task from %s',
+  async (tableName) => {
+    await checkInWithPhoto('Study');
+
+    await deleteTask(services, studyTaskId);
+
+    expect(await readTable(services, tableName)).toEqual([]);
+  },
+);
+
+it('deletes the photos and thumbnails of that task only', async () => {
+  await createBlock(services, { taskName: 'Piano', startMin: 600, endMin: 660 });
+  await checkInWithPhoto('Study');
+  const { photoPath } = (await checkInWithPhoto('Piano')).checkIn;
+
+  await deleteTask(services, studyTaskId);
+
+  expect([...services.fileStore.files.keys()]).toEqual([
+    `photos/${photoPath}`,
+    `photos/thumbnails/${photoPath}`,
+  ]);
+});
+
+it('deletes at the next launch the photos that it could not delete', async () => {
+  await checkInWithPhoto('Study');
+  jest.spyOn(services.fileStore, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
+  await deleteTask(services, studyTaskId);
+
+  await deleteAllMarkedFiles(services);
+
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it('keeps owned items and picks', async () => {
+  const timestamp = services.clock.getNow().toISOString();
+  const ownedItem = { itemId: 'cup', count: 1, firstObtainedAt: timestamp };
+  const pick = { date: TODAY, boxIndex: 0, itemId: 'cup', pickedAt: timestamp };
+  await insertRows(services.connection, 'OwnedItem', [ownedItem]);
+  await insertRows(services.connection, 'RewardPick', [pick]);
+
+  await deleteTask(services, studyTaskId);
+
+  expect(await readTable(services, 'OwnedItem')).toEqual([ownedItem]);
+  expect(await readTable(services, 'RewardPick')).toEqual([pick]);
+});
+
+it('removes the challenge progress of the task, on earlier dates too', async () => {
+  await checkInAtStart(services, 'Study', TODAY);
+  await checkInAtStart(services, 'Study', '2027-02-02');
+
+  await deleteTask(services, studyTaskId);
+
+  expect(await readTable(services, 'DailyChallenge')).toMatchObject(Array(6).fill({ progress: 0 }));
+});
+
+it('rejects an unknown taskId', async () => {
+  await expect(deleteTask(services, 'unknown')).rejects.toHaveProperty(
+    'detail.code',
+    'task_not_found',
+  );
+});
+
+describe('with a day of its series reassigned to another task', () => {
+  it('keeps that day as a single block', async () => {
+    await editBlock('Study', '2027-03-10', 'occurrence', { taskName: 'Piano' });
+
+    await deleteTask(services, studyTaskId);
+
+    expect(await getBlock(services, 'Piano', '2027-03-10')).toMatchObject({
+      startMin: 540,
+      isRecurring: false,
+    });
+  });
+
+  it('keeps the check-in and streak day of the other task', async () => {
+    await editBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
+    const { checkIn } = await checkInWithPhoto('Piano');
+
+    await deleteTask(services, studyTaskId);
+
+    expect(await getBlock(services, 'Piano', TODAY)).toMatchObject({
+      status: 'done',
+      checkInId: checkIn.id,
+    });
+    expect(await readTable(services, 'StreakDay')).toMatchObject([{ date: TODAY, state: 'done' }]);
+  });
+
+  it('leaves the rest of the former series alone when that block is made to recur', async () => {
+    await editBlock('Study', '2027-02-03', 'occurrence', { taskName: 'Piano' });
+    await editBlock('Study', '2027-02-10', 'future', { taskName: 'Run' });
+    await deleteTask(services, studyTaskId);
+
+    await editBlock('Piano', '2027-02-03', 'future', {
+      taskName: 'Piano',
+      startMin: 600,
+      endMin: 660,
+    });
+
+    expect(await listBlockSummaries(services, '2027-02-10')).toEqual([
+      'Run 09:00–10:00',
+      'Piano 10:00–11:00',
+    ]);
+  });
+});
+
+describe('with a day in the series of another task', () => {
+  async function deleteReassignedTask(date: string) {
+    await deleteTask(services, (await getBlock(services, 'Piano', date)).taskId);
+  }
+
+  it.each(['2027-02-03', '2027-03-10'])('leaves %s empty', async (date) => {
+    await editBlock('Study', date, 'occurrence', { taskName: 'Piano' });
+
+    await deleteReassignedTask(date);
+
+    expect(await listBlockSummaries(services, date)).toEqual([]);
+  });
+
+  it('does not count its done day for the other task', async () => {
+    await editBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
+    await checkInWithPhoto('Piano');
+
+    await deleteReassignedTask(TODAY);
+
+    const [firstOccurrence] = await readTable(services, 'BlockOccurrence');
+    expect(firstOccurrence).toMatchObject({ date: TODAY, cancelled: 1, status: 'planned' });
+    expect(await readTable(services, 'StreakDay')).toEqual([]);
+  });
+});

@@ -2,6 +2,7 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReminderNavigation } from '@/components/useReminderNavigation';
 import { TRANSITION_DURATION_MS, useTheme } from '@/theme';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -17,6 +18,7 @@ const ROUTE_ANIMATIONS: Partial<Record<string, NativeStackNavigationOptions['ani
 export default function MainLayout(): ReactNode {
   const contentStyle = { backgroundColor: useTheme().colors.background };
   const isMotionReduced = useReducedMotion();
+  useReminderNavigation();
 
   return (
     <Stack

@@ -1,6 +1,8 @@
 import {
   combineReducers,
   configureStore,
+  createListenerMiddleware,
+  type Middleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -13,12 +15,15 @@ import type { Settings } from '@/lib/settings';
 import type { PlatformServices, Services } from '@/services';
 
 import { api } from './api';
+import { startReconciliation } from './reconciliation/startReconciliation';
+import { blockerSlice } from './slices/blocker';
 import { environmentSlice } from './slices/environment';
 import { settingsSlice } from './slices/settings';
 import { timetableSlice } from './slices/timetable';
 
 export interface RootState {
   api: ReturnType<typeof api.reducer>;
+  blocker: ReturnType<typeof blockerSlice.reducer>;
   environment: ReturnType<typeof environmentSlice.reducer>;
   settings: Settings;
   timetable: ReturnType<typeof timetableSlice.reducer>;
@@ -26,21 +31,25 @@ export interface RootState {
 
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export interface AppRuntime {
   services: Services;
-  store: Store<RootState> & { dispatch: AppDispatch };
+  store: AppStore;
   persistor: Persistor;
   /** Resolves when the stored Settings are in the store. */
   rehydration: Promise<void>;
+  /** Resolves when the notifications and the blocker reflect the actions dispatched so far. */
+  waitForReconciliation: () => Promise<void>;
 }
 
-function createStore(services: Services): AppRuntime['store'] {
+function createStore(services: Services, listenerMiddleware: Middleware): AppStore {
   // A rehydration timeout would replace the stored Settings with the defaults; 0 disables it.
   const persistConfig = { key: 'settings', storage: services.settingsStorage, timeout: 0 };
 
   const reducer = combineReducers({
     api: api.reducer,
+    blocker: blockerSlice.reducer,
     environment: environmentSlice.reducer,
     settings: persistReducer(persistConfig, settingsSlice.reducer),
     timetable: timetableSlice.reducer,
@@ -54,19 +63,23 @@ function createStore(services: Services): AppRuntime['store'] {
         // Both development checks traverse every cached query result on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      })
+        .prepend(listenerMiddleware)
+        .concat(api.middleware),
   });
 }
 
 export function createRuntime(platformServices: PlatformServices): AppRuntime {
   const { openSqlConnection, ...otherServices } = platformServices;
   const services = { ...otherServices, database: createDatabase(openSqlConnection) };
-  const store = createStore(services);
+  const listenerMiddleware = createListenerMiddleware<RootState>();
+  const store = createStore(services, listenerMiddleware.middleware);
+  const waitForReconciliation = startReconciliation(services, store, listenerMiddleware);
   const persistor = persistStore(store);
   const rehydration = new Promise<void>((resolve) => {
     persistor.subscribe(() => {
       if (persistor.getState().bootstrapped) resolve();
     });
   });
-  return { services, store, persistor, rehydration };
+  return { services, store, persistor, rehydration, waitForReconciliation };
 }

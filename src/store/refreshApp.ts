@@ -1,7 +1,11 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { api } from './api';
 import type { AppThunk } from './createRuntime';
 import { scheduleApi } from './endpoints/schedule';
 import { setNowMs } from './slices/environment';
+
+export const appResumed = createAction('app/resumed');
 
 /** Advances stored data and the displayed time to the clock. The next tick retries a failure. */
 export function refreshApp(): AppThunk<Promise<void>> {
@@ -13,10 +17,14 @@ export function refreshApp(): AppThunk<Promise<void>> {
   };
 }
 
-/** Also reads OS permissions again, since they change while the app is in the background. */
+/** Also reads the time zone and OS permissions again, since they change in the background. */
 export function resumeApp(): AppThunk<Promise<void>> {
-  return (dispatch) => {
+  return async (dispatch, _, { logger, timeZoneMonitor }) => {
+    await timeZoneMonitor
+      .reloadIfChanged()
+      .catch((error: unknown) => logger.logError('reloadIfChanged', error));
     dispatch(api.util.invalidateTags(['Permission']));
-    return dispatch(refreshApp());
+    await dispatch(refreshApp());
+    dispatch(appResumed());
   };
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/text';
 import type { SqlExecutor } from '@/services/Database';
 
 import { listTasks } from './sql';
@@ -19,4 +20,10 @@ export async function listTaskSummaries(executor: SqlExecutor): Promise<TaskSumm
   return tasks
     .map((task) => ({ ...task, checkInCount: checkInCounts.get(task.id) ?? 0 }))
     .sort((first, second) => collator.compare(first.name, second.name));
+}
+
+/** Returns "No check-ins yet", "1 check-in" or "Goal · 12 check-ins". */
+export function formatTaskDetails({ checkInCount, isGoal }: TaskSummary): string {
+  const countText = checkInCount === 0 ? 'No check-ins yet' : formatCount(checkInCount, 'check-in');
+  return isGoal ? `Goal · ${countText}` : countText;
 }

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { useBottomInset } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { filterTasksByName } from '@/lib/tasks/names';
+import type { TaskSummary } from '@/lib/tasks/taskSummaries';
+import { GUTTER } from '@/theme';
+
+import { TaskRow } from './TaskRow';
+
+/** A shorter list fits on one screen. */
+const MIN_SEARCHABLE_TASK_COUNT = 9;
+
+export function TaskList({ tasks }: { tasks: TaskSummary[] }): ReactNode {
+  const paddingBottom = useBottomInset();
+  const [searchText, setSearchText] = useState('');
+  // A deletion can shorten the list while a search is still applied.
+  const isSearchVisible = tasks.length >= MIN_SEARCHABLE_TASK_COUNT || searchText !== '';
+
+  return (
+    <>
+      {isSearchVisible && (
+        <View style={styles.search}>
+          <TextField
+            label="Search tasks"
+            placeholder="Search tasks"
+            leading={<Icon icon={Search} color="onSurfaceVariant" size={18} />}
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
+      <FlashList
+        data={filterTasksByName(tasks, searchText) as TaskSummary[]}
+        keyExtractor={(task) => task.id}
+        renderItem={({ item }) => <TaskRow task={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No task by that name"
+            message="Check the spelling, or try part of the name."
+            action={{
+              label: 'Clear search',
+              variant: 'secondary',
+              onPress: () => setSearchText(''),
+            }}
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 4 },
+});

@@ -6,11 +6,16 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { getPhotoFilePaths, type PhotoSize } from '@/lib/checkIns/photoFiles';
 import { useAppSelector, useServices } from '@/store/hooks';
-import { applyOpacity } from '@/theme';
+import { applyOpacity, GUTTER } from '@/theme';
 
 import { Icon } from './Icon';
+import { Text } from './Text';
 
-const PLACEHOLDER_ICON_SIZES = { thumbnail: 22, full: 48 };
+const PLACEHOLDER_ICON_SIZES = { thumbnail: 22, full: 40 };
+const PLACEHOLDERS = {
+  textOnly: { icon: NotebookPen, caption: 'Saved without a photo' },
+  missingFile: { icon: ImageOff, caption: 'This photo is no longer on your phone' },
+};
 
 interface CheckInPhotoProps extends Pick<ImageProps, 'onLoad'> {
   photoPath: string | null;
@@ -35,6 +40,7 @@ export function CheckInPhoto({
   const photoDirectory = useAppSelector((state) => state.environment.photoDirectory);
   const [failedUri, setFailedUri] = useState<string>();
   const uri = photoPath && fileStore.getUri(getPhotoFilePaths(photoDirectory, photoPath)[size]);
+  const placeholder = PLACEHOLDERS[photoPath ? 'missingFile' : 'textOnly'];
 
   return (
     <View
@@ -54,11 +60,18 @@ export function CheckInPhoto({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon
-          icon={photoPath ? ImageOff : NotebookPen}
-          color="onSurfaceVariant"
-          size={PLACEHOLDER_ICON_SIZES[size]}
-        />
+        <>
+          <Icon
+            icon={placeholder.icon}
+            color="onSurfaceVariant"
+            size={PLACEHOLDER_ICON_SIZES[size]}
+          />
+          {size === 'full' && (
+            <Text variant="caption" isCentered style={styles.caption}>
+              {placeholder.caption}
+            </Text>
+          )}
+        </>
       )}
     </View>
   );
@@ -66,4 +79,5 @@ export function CheckInPhoto({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  caption: { marginTop: 8, paddingHorizontal: GUTTER },
 });

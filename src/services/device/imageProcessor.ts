@@ -1,12 +1,19 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
+import { ImageDecodeError } from '../ImageDecodeError';
 import type { EncodeOptions, ImageProcessor } from '../ImageProcessor';
 
 const JPEG_QUALITY = 0.8;
 
 async function decodeImage(sourceUri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(sourceUri);
-  return context.renderAsync().finally(() => context.release());
+  try {
+    return await context.renderAsync();
+  } catch (error) {
+    throw new ImageDecodeError(sourceUri, error);
+  } finally {
+    context.release();
+  }
 }
 
 async function transformImage(source: ImageRef, options: EncodeOptions): Promise<ImageRef> {

@@ -1,4 +1,8 @@
+import { pickCheckInPhoto } from '@/commands/pickCheckInPhoto';
+import { recoverCheckInDraft } from '@/commands/recoverCheckInDraft';
 import { saveCheckIn } from '@/commands/saveCheckIn';
+import type { CheckInDraft } from '@/lib/checkIns/draft';
+import { findMendableDate } from '@/lib/checkIns/findMendableDate';
 import { findCheckIn } from '@/lib/checkIns/sql';
 
 import { api, createQueryFn, createReadFn } from '../api';
@@ -9,11 +13,25 @@ export const checkInsApi = api.injectEndpoints({
       queryFn: createReadFn(findCheckIn),
       providesTags: ['CheckIn', 'Task'],
     }),
+    getMendableDate: build.query({
+      queryFn: createReadFn(findMendableDate),
+      providesTags: ['Schedule'],
+    }),
     saveCheckIn: build.mutation({
       queryFn: createQueryFn(saveCheckIn),
       invalidatesTags: ['CheckIn', 'Schedule'],
     }),
+    pickCheckInPhoto: build.mutation({ queryFn: createQueryFn(pickCheckInPhoto) }),
+    recoverCheckInDraft: build.mutation<CheckInDraft | null, undefined>({
+      queryFn: createQueryFn(recoverCheckInDraft),
+    }),
   }),
 });
 
-export const { useGetCheckInQuery, useSaveCheckInMutation } = checkInsApi;
+export const {
+  useGetCheckInQuery,
+  useGetMendableDateQuery,
+  useSaveCheckInMutation,
+  usePickCheckInPhotoMutation,
+  useRecoverCheckInDraftMutation,
+} = checkInsApi;

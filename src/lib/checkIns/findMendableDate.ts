@@ -1,0 +1,18 @@
+import { type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
+import { resolveMendedDays } from '@/lib/streaks/mending';
+import { listAdjacentStreakDays } from '@/lib/streaks/sql';
+import type { TaskDate } from '@/lib/streaks/types';
+import type { SqlExecutor } from '@/services/Database';
+
+/** Returns the missed day that a check-in of the task on `date` would mend. */
+export async function findMendableDate(
+  executor: SqlExecutor,
+  { taskId, date }: TaskDate,
+): Promise<LocalDate | null> {
+  const adjacentDays = await listAdjacentStreakDays(executor, taskId, toSingleDateRange(date));
+  const earlierDays = adjacentDays.filter((day) => day.date < date);
+  const previousDay = earlierDays.at(-1);
+  const resolvedDay = resolveMendedDays([...earlierDays, { taskId, date, state: 'done' }]).at(-2);
+  const wouldMend = previousDay?.state === 'missed' && resolvedDay?.state === 'mended';
+  return wouldMend ? previousDay.date : null;
+}

@@ -4,7 +4,7 @@ import { STREAK_LENGTH_SQL } from '@/lib/streaks/sql';
 import type { SqlExecutor } from '@/services/Database';
 
 import { KEEP_STREAK_MIN_LENGTH } from './rules';
-import type { DailyChallenge, DayActivity } from './types';
+import type { DailyChallenge, DayActivity, TaskStreak } from './types';
 
 export async function listChallenges(
   executor: SqlExecutor,
@@ -34,6 +34,20 @@ export async function hasQualifyingStreak(
   return rows.length > 0;
 }
 
+/** Returns the streaks of `KEEP_STREAK_MIN_LENGTH` or more before `date`, longest first. */
+export function listQualifyingStreaks(
+  executor: SqlExecutor,
+  date: LocalDate,
+): Promise<TaskStreak[]> {
+  // MATERIALIZED prevents a second evaluation of streakLength for the WHERE clause.
+  return executor.getRows<TaskStreak>(
+    `WITH TaskStreak AS MATERIALIZED (
+       SELECT id AS taskId, name AS taskName, ${STREAK_LENGTH_SQL} AS streakLength FROM Task)
+     SELECT * FROM TaskStreak WHERE streakLength >= ?2 ORDER BY streakLength DESC, taskName`,
+    [addDays(date, -1), KEEP_STREAK_MIN_LENGTH],
+  );
+}
+
 export async function getDayActivity(executor: SqlExecutor, date: LocalDate): Promise<DayActivity> {
   const [planned] = await executor.getRows<{ minutes: number | null }>(
     `SELECT sum(endMin - startMin) AS minutes FROM BlockOccurrence
@@ -41,9 +55,10 @@ export async function getDayActivity(executor: SqlExecutor, date: LocalDate): Pr
     [date],
   );
   const checkIns = await executor.getRows<DayActivity['checkIns'][number]>(
-    `SELECT startMin + minutes AS endMin, ${STREAK_LENGTH_SQL} AS previousStreakLength
+    `SELECT taskId, Task.name AS taskName, startMin + minutes AS endMin,
+            ${STREAK_LENGTH_SQL} AS previousStreakLength
      FROM CheckIn CROSS JOIN Task ON Task.id = CheckIn.taskId
-     WHERE CheckIn.date = ?2`,
+     WHERE CheckIn.date = ?2 ORDER BY startMin`,
     [addDays(date, -1), date],
   );
   return { plannedMinutes: planned?.minutes ?? 0, checkIns };

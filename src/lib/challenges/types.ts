@@ -18,8 +18,16 @@ export interface DailyChallenge {
 export interface DayActivity {
   plannedMinutes: number;
   checkIns: {
+    taskId: string;
+    taskName: string;
     endMin: number;
     /** The task's streak through its previous scheduled day. */
     previousStreakLength: number;
   }[];
+}
+
+export interface TaskStreak {
+  taskId: string;
+  taskName: string;
+  streakLength: number;
 }

@@ -1,19 +1,35 @@
-import Amphora from 'lucide-react-native/icons/amphora';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { Text } from '@/components/Text';
+import { ITEM_DEFS } from '@/lib/rewards/catalogue';
+import { useListOwnedItemsQuery } from '@/store/endpoints/rewards';
 
+import { ItemGrid } from './components/ItemGrid';
+
+/** A new `itemId` parameter clears the filter and scrolls to that item. */
 export function CollectionScreen(): ReactNode {
+  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  const ownedItemsQuery = useListOwnedItemsQuery(undefined, { skip: !useIsFocused() });
+  const ownedItems = ownedItemsQuery.data;
+
   return (
     <Screen>
-      <TabHeader title="Collection" />
-      <EmptyState
-        icon={Amphora}
-        title="Nothing collected yet"
-        message="Finish the day’s challenges to open a box."
-      />
+      <TabHeader title="Collection">
+        {ownedItems && (
+          <Text color="onSurfaceVariant">
+            <Text variant="bodyStrong">{ownedItems.length}</Text> of {ITEM_DEFS.length}
+          </Text>
+        )}
+      </TabHeader>
+      {ownedItems ? (
+        <ItemGrid key={itemId} ownedItems={ownedItems} initialItemId={itemId} />
+      ) : (
+        <QueryFallback query={ownedItemsQuery} />
+      )}
     </Screen>
   );
 }

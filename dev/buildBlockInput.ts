@@ -1,17 +1,6 @@
-import type { BlockInput } from '@/lib/schedule/blockInput';
+import { type BlockInput, NEW_BLOCK_DEFAULTS } from '@/lib/schedule/blockInput';
 
 export function buildBlockInput(overrides: Partial<BlockInput> = {}): BlockInput {
-  return {
-    taskName: 'Study',
-    color: null,
-    kind: 'task',
-    date: '2027-02-01',
-    startMin: 540,
-    endMin: 600,
-    blockApps: false,
-    recurrence: 'none',
-    weekdays: [],
-    endDate: null,
-    ...overrides,
-  };
+  const sampleValues = { taskName: 'Study', date: '2027-02-01', startMin: 540, endMin: 600 };
+  return { ...NEW_BLOCK_DEFAULTS, ...sampleValues, ...overrides };
 }

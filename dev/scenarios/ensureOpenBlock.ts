@@ -1,13 +1,11 @@
-import { commitOccurrences } from '@/commands/shared/commitScheduleChange';
-import { insertRows } from '@/database/tables';
+import { commitOccurrences, commitScheduleChange } from '@/commands/shared/commitScheduleChange';
 import { toLocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { floorToSlot } from '@/lib/schedule/blockInput';
-import { createOccurrence, createSingleDateRule } from '@/lib/schedule/recurrence';
 import { listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
 import { cancelOccurrence } from '@/lib/schedule/seriesChanges';
+import { createSingleBlock, toInsertion } from '@/lib/schedule/singleBlocks';
 import { isRunning } from '@/lib/schedule/status';
-import type { BlockTemplate } from '@/lib/schedule/types';
 import { findTaskByName } from '@/lib/tasks/sql';
 
 import type { SeedServices } from './seedHistory';
@@ -24,21 +22,10 @@ export function ensureOpenBlock(services: SeedServices, taskName: string): Promi
 
     const startMin = floorToSlot(getMinuteOfDay(now));
     const nextStartMin = blocks.find((block) => block.startMin > startMin)?.startMin;
-    const id = services.random.createUuid();
-    const template: BlockTemplate = {
-      id,
-      seriesId: id,
-      taskId: task.id,
-      kind: 'task',
-      startMin,
-      endMin: Math.min(startMin + MINUTES_PER_HOUR, nextStartMin ?? MINUTES_PER_DAY),
-      blockApps: true,
-      ...createSingleDateRule(today),
-    };
-    await insertRows(executor, 'BlockTemplate', [template]);
-    await commitOccurrences(executor, now, [
-      ...runningBlocks.map(cancelOccurrence),
-      createOccurrence(template, today, false),
-    ]);
+    const endMin = Math.min(startMin + MINUTES_PER_HOUR, nextStartMin ?? MINUTES_PER_DAY);
+    const fields = { taskId: task.id, kind: 'task', startMin, endMin, blockApps: true } as const;
+    const openBlock = createSingleBlock(services.random.createUuid(), fields, today);
+    await commitOccurrences(executor, now, runningBlocks.map(cancelOccurrence));
+    await commitScheduleChange(executor, now, toInsertion([openBlock]));
   });
 }

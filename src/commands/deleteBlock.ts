@@ -3,12 +3,9 @@ import { cancelOccurrence, removeSeriesTail } from '@/lib/schedule/seriesChanges
 import type { EditScope } from '@/lib/schedule/types';
 import type { Services } from '@/services';
 
-import {
-  commitOccurrences,
-  commitScheduleChange,
-  type CommittedScheduleChange,
-} from './shared/commitScheduleChange';
+import { commitOccurrences, commitScheduleChange } from './shared/commitScheduleChange';
 import { readSeriesRows } from './shared/readSeriesRows';
+import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
 import { getEditableBlock } from './shared/scheduleGuards';
 
 export interface DeleteBlockRequest {
@@ -20,9 +17,8 @@ export interface DeleteBlockRequest {
 export function deleteBlock(
   services: Services,
   { occurrenceId, scope }: DeleteBlockRequest,
-): Promise<CommittedScheduleChange> {
-  return services.database.runTransaction(async (executor) => {
-    const now = services.clock.getNow();
+): Promise<UndoableChange> {
+  return runUndoableChange(services, async (executor, now) => {
     const block = await getEditableBlock(executor, occurrenceId, now);
     if (scope === 'occurrence') return commitOccurrences(executor, now, [cancelOccurrence(block)]);
 

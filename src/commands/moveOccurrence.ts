@@ -3,7 +3,8 @@ import { AppError } from '@/lib/errors/AppError';
 import { isValidTimeRange } from '@/lib/schedule/blockInput';
 import type { Services } from '@/services';
 
-import { commitOccurrences, type CommittedScheduleChange } from './shared/commitScheduleChange';
+import { commitOccurrences } from './shared/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
 import { assertNotDone, getEditableBlock } from './shared/scheduleGuards';
 
 export interface MoveOccurrenceRequest extends TimeRange {
@@ -14,15 +15,14 @@ export interface MoveOccurrenceRequest extends TimeRange {
 export function moveOccurrence(
   services: Services,
   { occurrenceId, startMin, endMin }: MoveOccurrenceRequest,
-): Promise<CommittedScheduleChange> {
-  return services.database.runTransaction(async (executor) => {
+): Promise<UndoableChange> {
+  return runUndoableChange(services, async (executor, now) => {
     if (!isValidTimeRange({ startMin, endMin })) {
       throw new AppError(
         { code: 'invalid_block' },
         `startMin (${startMin}) and endMin (${endMin}) are not a valid time range`,
       );
     }
-    const now = services.clock.getNow();
     const block = await getEditableBlock(executor, occurrenceId, now);
     assertNotDone(block);
     return commitOccurrences(executor, now, [{ ...block, startMin, endMin, overridden: true }]);

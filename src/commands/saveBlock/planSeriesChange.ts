@@ -20,9 +20,10 @@ import type { SqlExecutor } from '@/services/Database';
 
 import { readSeriesRows } from '../shared/readSeriesRows';
 
-interface SeriesOptions {
-  today: LocalDate;
-  skipOverlappingDates: boolean;
+interface SeriesPlan {
+  change: ScheduleChange;
+  /** The dates on which `change` cancels the series, because it overlaps a single block. */
+  skippedDates: LocalDate[];
 }
 
 /**
@@ -69,26 +70,19 @@ async function listOverlappingDates(
 export async function planSeriesChange(
   executor: SqlExecutor,
   template: BlockTemplate,
-  { today, skipOverlappingDates }: SeriesOptions,
-): Promise<ScheduleChange> {
+  today: LocalDate,
+): Promise<SeriesPlan> {
   const generatedThroughDate = await generateOccurrences(executor, today);
   const range = await getCheckedRange(executor, template, generatedThroughDate);
   const before = await readSeriesRows(executor, template.seriesId, template.startDate);
   const generated = expandTemplates([template], range, await listDayOffDates(executor, range));
   const after = replaceSeriesTail(before, template, generated);
-  if (template.recurrence === 'none') return { before, after };
+  if (template.recurrence === 'none') return { change: { before, after }, skippedDates: [] };
 
-  const dates = await listOverlappingDates(executor, after.occurrences, range);
-  if (dates.length > 0 && !skipOverlappingDates) {
-    throw new AppError(
-      { code: 'series_overlaps_blocks', dates },
-      `series overlaps single blocks on ${dates.join(', ')}`,
-    );
-  }
-
+  const skippedDates = await listOverlappingDates(executor, after.occurrences, range);
   const occurrences = after.occurrences.flatMap((occurrence) => {
-    if (dates.includes(occurrence.date)) return cancelOccurrence(occurrence);
+    if (skippedDates.includes(occurrence.date)) return cancelOccurrence(occurrence);
     return occurrence.overridden || occurrence.date <= generatedThroughDate ? occurrence : [];
   });
-  return { before, after: { ...after, occurrences } };
+  return { change: { before, after: { ...after, occurrences } }, skippedDates };
 }

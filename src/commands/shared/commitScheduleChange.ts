@@ -1,4 +1,4 @@
-import { getEnclosingRange, type LocalDate, toLocalDate } from '@/lib/date/localDate';
+import { getEnclosingRange } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import { listOccurrences } from '@/lib/schedule/occurrences';
 import { findOverlaps } from '@/lib/schedule/overlap';
@@ -11,7 +11,6 @@ import type { SqlExecutor } from '@/services/Database';
 import { updateDerivedState } from './updateDerivedState';
 
 export interface CommittedScheduleChange extends ScheduleChange {
-  commitDate: LocalDate;
   didCompleteChallenges: boolean;
 }
 
@@ -52,7 +51,7 @@ export async function commitScheduleChange(
     ...(before.occurrences ?? []),
     ...occurrences,
   ]);
-  return { ...change, commitDate: toLocalDate(now), didCompleteChallenges };
+  return { ...change, didCompleteChallenges };
 }
 
 /** Commits new values for `occurrences`, storing those that were only computed so far. */

@@ -1,7 +1,7 @@
-import { type LocalDate, toLocalDate, toSingleDateRange } from '@/lib/date/localDate';
+import { type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import { findScheduledBlock } from '@/lib/schedule/scheduledBlocks';
-import { listDayOffDates } from '@/lib/schedule/sql';
+import { isDayOff } from '@/lib/schedule/sql';
 import type { BlockOccurrence, ScheduledBlock } from '@/lib/schedule/types';
 import type { SqlExecutor } from '@/services/Database';
 
@@ -13,9 +13,9 @@ export function assertDateIsEditable(date: LocalDate, now: Date): void {
 }
 
 export async function assertNotDayOff(executor: SqlExecutor, date: LocalDate): Promise<void> {
-  const dayOffDates = await listDayOffDates(executor, toSingleDateRange(date));
-  if (dayOffDates.length > 0)
+  if (await isDayOff(executor, date)) {
     throw new AppError({ code: 'day_off' }, `date (${date}) is a day off`);
+  }
 }
 
 export function assertNotDone(occurrence: BlockOccurrence): void {

@@ -15,6 +15,7 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+export const MAX_DATE: LocalDate = '9999-12-31';
 
 export function toLocalDate(dateTime: Date): LocalDate {
   return lightFormat(dateTime, 'yyyy-MM-dd');
@@ -25,6 +26,10 @@ export function toLocalDate(dateTime: Date): LocalDate {
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function isValidDate(text: string): boolean {
+  return !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 }
 
 /** Returns `laterDate - earlierDate` in days. */

@@ -10,7 +10,12 @@ export type ScheduleErrorDetail =
   | { code: 'block_done' }
   | { code: 'invalid_block' }
   | { code: 'past_date' }
-  | { code: 'day_off' };
+  | { code: 'day_off' }
+  | { code: 'no_free_slot' }
+  | { code: 'shift_passes_midnight'; taskName: string }
+  | { code: 'shift_overlaps_done'; taskName: string; doneTaskName: string }
+  | { code: 'undo_expired' }
+  | { code: 'undo_conflict' };
 
 const MAX_LISTED_DATES = 5;
 
@@ -38,6 +43,16 @@ export function getScheduleErrorMessage(detail: ScheduleErrorDetail): string {
     case 'past_date':
       return 'Earlier days are a record, so they can’t be changed.';
     case 'day_off':
-      return 'That is a day off. Restore it to plan it.';
+      return 'That falls on a day off. Restore the day to plan it.';
+    case 'no_free_slot':
+      return 'There is no gap that long later in the day. Try Copy day, or shorten the block.';
+    case 'shift_passes_midnight':
+      return `“${detail.taskName}” would run past midnight. Shorten it, or choose a smaller delay.`;
+    case 'shift_overlaps_done':
+      return `“${detail.taskName}” would run into “${detail.doneTaskName}”, which is done. Move it first.`;
+    case 'undo_expired':
+      return 'That can’t be undone now that the day has changed.';
+    case 'undo_conflict':
+      return 'That can’t be undone, because your timetable has changed since.';
   }
 }

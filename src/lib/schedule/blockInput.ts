@@ -19,10 +19,19 @@ export interface BlockInput extends TimeRange, Omit<RecurrenceRule, 'startDate'>
   blockApps: boolean;
 }
 
+export const NEW_BLOCK_DEFAULTS: Omit<BlockInput, 'date' | keyof TimeRange> = {
+  taskName: '',
+  color: null,
+  kind: 'task',
+  blockApps: false,
+  recurrence: 'none',
+  weekdays: [],
+  endDate: null,
+};
+
 export type BlockInputField = 'taskName' | 'times' | 'weekdays' | 'endDate';
 
 export function floorToSlot(minute: number): number {
-  'worklet';
   return Math.floor(minute / SLOT_MINUTES) * SLOT_MINUTES;
 }
 

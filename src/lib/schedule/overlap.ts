@@ -4,9 +4,9 @@ import type { TimeRange } from '@/lib/date/localTime';
 
 import type { BlockOccurrence } from './types';
 
-export interface Overlap {
-  candidate: BlockOccurrence;
-  existing: BlockOccurrence;
+export interface Overlap<Occurrence> {
+  candidate: Occurrence;
+  existing: Occurrence;
 }
 
 /** Ranges that only touch do not overlap. Drag gestures also call this on the UI thread. */
@@ -20,10 +20,10 @@ export function occupiesTimeSlot(occurrence: BlockOccurrence): boolean {
 }
 
 /** Returns each pair of a candidate and a different occurrence that share time on one date. */
-export function findOverlaps(
-  candidates: readonly BlockOccurrence[],
-  occurrences: readonly BlockOccurrence[],
-): Overlap[] {
+export function findOverlaps<Occurrence extends BlockOccurrence>(
+  candidates: readonly Occurrence[],
+  occurrences: readonly Occurrence[],
+): Overlap<Occurrence>[] {
   const occurrencesByDate = groupBy(occurrences.filter(occupiesTimeSlot), 'date');
   return candidates
     .filter(occupiesTimeSlot)

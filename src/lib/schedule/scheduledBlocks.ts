@@ -1,5 +1,5 @@
 import type { SqlRow } from '@/database/tables';
-import { type DateRange, toSingleDateRange } from '@/lib/date/localDate';
+import { type DateRange, isValidDate, toSingleDateRange } from '@/lib/date/localDate';
 import type { SqlExecutor } from '@/services/Database';
 
 import { listOccurrences } from './occurrences';
@@ -47,6 +47,7 @@ export async function findScheduledBlock(
   occurrenceId: string,
 ): Promise<ScheduledBlock | null> {
   const { date } = parseOccurrenceId(occurrenceId);
+  if (!isValidDate(date)) return null;
   const blocks = await listScheduledBlocks(executor, toSingleDateRange(date));
   return blocks.find((block) => block.id === occurrenceId) ?? null;
 }

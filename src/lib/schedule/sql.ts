@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 
 import { deleteRows, type SqlRow, upsertRows } from '@/database/tables';
-import type { DateRange, LocalDate } from '@/lib/date/localDate';
+import { type DateRange, type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import type { SqlExecutor, SqlValue } from '@/services/Database';
 
 import type { BlockOccurrence, BlockTemplate, ScheduleChange } from './types';
@@ -114,6 +114,10 @@ export async function listDayOffDates(
     [startDate, endDate],
   );
   return rows.map((row) => row.date);
+}
+
+export async function isDayOff(executor: SqlExecutor, date: LocalDate): Promise<boolean> {
+  return (await listDayOffDates(executor, toSingleDateRange(date))).length > 0;
 }
 
 export function setTemplateTask(

@@ -2,12 +2,24 @@ import { deleteBlock } from '@/commands/deleteBlock';
 import { moveOccurrence } from '@/commands/moveOccurrence';
 import { type RefreshResult, refreshSchedule } from '@/commands/refreshSchedule';
 import { saveBlock } from '@/commands/saveBlock';
-import { findScheduledBlock } from '@/lib/schedule/scheduledBlocks';
+import type { DateRange } from '@/lib/date/localDate';
+import { findEditedBlock } from '@/lib/schedule/editedBlock';
+import { findScheduledBlock, listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
+import { listDayOffDates } from '@/lib/schedule/sql';
 
 import { api, createQueryFn, createReadFn } from '../api';
 
 export const scheduleApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getSchedule: build.query({
+      queryFn: createReadFn(async (executor, range: DateRange) => ({
+        blocks: await listScheduledBlocks(executor, range),
+        dayOffDates: await listDayOffDates(executor, range),
+      })),
+      providesTags: ['Schedule', 'Task'],
+    }),
+    // The editor's initial values: read once for each opening, and never while the form is open.
+    getEditedBlock: build.query({ queryFn: createReadFn(findEditedBlock), keepUnusedDataFor: 0 }),
     getScheduledBlock: build.query({
       queryFn: createReadFn(findScheduledBlock),
       providesTags: ['Schedule', 'Task'],
@@ -32,6 +44,8 @@ export const scheduleApi = api.injectEndpoints({
 });
 
 export const {
+  useGetScheduleQuery,
+  useGetEditedBlockQuery,
   useGetScheduledBlockQuery,
   useSaveBlockMutation,
   useMoveOccurrenceMutation,

@@ -1,0 +1,45 @@
+import type { SqlExecutor } from '@/services/Database';
+
+import type { BlockInput } from './blockInput';
+import { parseOccurrenceId } from './recurrence';
+import { findScheduledBlock } from './scheduledBlocks';
+import { listSeriesTemplates } from './sql';
+import type { ScheduledBlock } from './types';
+
+export interface EditedBlock {
+  block: ScheduledBlock;
+  input: BlockInput;
+}
+
+/** Returns a block with the form values that describe it, or null when it does not exist. */
+export async function findEditedBlock(
+  executor: SqlExecutor,
+  occurrenceId: string,
+): Promise<EditedBlock | null> {
+  const block = await findScheduledBlock(executor, occurrenceId);
+  const templates = await listSeriesTemplates(executor, parseOccurrenceId(occurrenceId).seriesId);
+  const template = templates.find(({ id }) => id === block?.templateId);
+  if (!block || !template) return null;
+
+  const { taskName, kind, date, startMin, endMin, blockApps } = block;
+  const { recurrence, weekdays } = template;
+  // An earlier template ends where the next one starts; only the last has the series' end date.
+  const seriesEndDate = block.isRecurring ? (templates.at(-1)?.endDate ?? null) : null;
+  // A one-day edit is kept when its series is shortened, so it can follow the series' end.
+  const endDate = seriesEndDate !== null && seriesEndDate < date ? date : seriesEndDate;
+  return {
+    block,
+    input: {
+      taskName,
+      color: null,
+      kind,
+      date,
+      startMin,
+      endMin,
+      blockApps,
+      recurrence,
+      weekdays,
+      endDate,
+    },
+  };
+}

@@ -1,19 +1,63 @@
-import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
+import { formatDate, getRelativeDayName } from '@/lib/date/format';
+import { getWeekRange, type LocalDate } from '@/lib/date/localDate';
+import { useGetScheduleQuery } from '@/store/endpoints/schedule';
+import { useAppDispatch, useAppSelector, useSetting, useToday } from '@/store/hooks';
+import { setSelectedDate } from '@/store/slices/timetable';
+
+import { ChallengesChip } from './components/ChallengesChip';
+import { DateSwitcher } from './components/DateSwitcher';
+import { DayGrid } from './components/DayGrid';
+import { DayMenu } from './components/DayMenu';
+import { DayOffCard } from './components/DayOffCard';
+import { FloatingControls } from './components/FloatingControls';
+import { LateCheckInBanner } from './components/LateCheckInBanner';
+import { NotificationBanner } from './components/NotificationBanner';
+import type { TimetableDay } from './types';
 
 export function TimetableScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const date = useAppSelector((state) => state.timetable.selectedDate) ?? today;
+  // One query serves the week strip and all seven days, so most day changes need no read.
+  const weekRange = getWeekRange(date, useSetting('weekStart'));
+  const weekQuery = useGetScheduleQuery(weekRange);
+  const week = weekQuery.currentData;
+
+  const day: TimetableDay = {
+    date,
+    blocks: week?.blocks.filter((block) => block.date === date) ?? [],
+    isLoaded: week !== undefined,
+    isToday: date === today,
+    isPast: date < today,
+    isDayOff: week?.dayOffDates.includes(date) ?? false,
+  };
+
+  function selectDate(selectedDate: LocalDate): void {
+    dispatch(setSelectedDate(selectedDate === today ? null : selectedDate));
+  }
+
   return (
     <Screen>
-      <TabHeader title="Today" />
-      <EmptyState
-        icon={Pointer}
-        title="Drag to create your first block"
-        message="Touch a time, hold a moment, then pull down"
+      <TabHeader title={getRelativeDayName(date, today) ?? formatDate(date, 'dayAndMonth')}>
+        <ChallengesChip />
+        <DayMenu day={day} />
+      </TabHeader>
+      <DateSwitcher
+        date={date}
+        weekRange={weekRange}
+        weekBlocks={week?.blocks}
+        onSelectDate={selectDate}
       />
+      <NotificationBanner />
+      {day.isToday && <LateCheckInBanner />}
+      {day.isDayOff && <DayOffCard day={day} />}
+      {weekQuery.isError ? <QueryFallback query={weekQuery} /> : <DayGrid day={day} />}
+      <FloatingControls day={day} />
     </Screen>
   );
 }

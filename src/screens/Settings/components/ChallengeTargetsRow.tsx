@@ -29,7 +29,7 @@ export function ChallengeTargetsRow(): ReactNode {
       {isOpen && (
         <Sheet title="Challenge targets" onClose={() => setIsOpen(false)}>
           <ListSection>
-            <ListRow label="Hours to fill" description="Of planned tasks">
+            <ListRow label="Hours to fill">
               <Stepper
                 label="Hours to fill"
                 value={targetHours}
@@ -38,7 +38,7 @@ export function ChallengeTargetsRow(): ReactNode {
                 onChange={(fillDayTargetHours) => dispatch(updateSettings({ fillDayTargetHours }))}
               />
             </ListRow>
-            <ListRow label="Early cut-off" description="Finish a task before">
+            <ListRow label="Early cut-off">
               <Stepper
                 label="Early cut-off"
                 value={cutoffMin}
@@ -49,7 +49,8 @@ export function ChallengeTargetsRow(): ReactNode {
             </ListRow>
           </ListSection>
           <Text variant="caption" color="onSurfaceVariant" isCentered>
-            Fit the challenges to your own day. Changes apply from tomorrow.
+            How many hours of tasks fill your day, and the time before which an early task ends.
+            Changes apply from tomorrow.
           </Text>
         </Sheet>
       )}

@@ -1,0 +1,1 @@
+export { BlockEditorScreen as default } from '@/screens/BlockEditor';

@@ -1,0 +1,22 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+
+export function Notice({ text }: { text: string }): ReactNode {
+  return (
+    <View style={styles.notice}>
+      <Icon icon={Info} color="primary" size={18} />
+      <Text aria-live="polite" variant="caption" color="onSurfaceVariant" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 8, paddingHorizontal: 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { isRunning } from '@/lib/schedule/status';
+import type { ScheduledBlock } from '@/lib/schedule/types';
+import { useNow } from '@/store/hooks';
+import type { ColorToken } from '@/theme/palettes';
+
+import { BLOCK_MAX_FONT_SCALE, CHECK_IN_BADGE_WIDTH } from '../../geometry';
+import { DETAIL_LINE_HEIGHT, RunningDetails, StatusDetails } from './BlockDetails';
+
+const LINE_HEIGHT = 20;
+const VERTICAL_PADDING = 9;
+
+interface BlockTextProps {
+  block: ScheduledBlock;
+  height: number;
+  hasBadge: boolean;
+}
+
+function getTextColor({ kind, status }: ScheduledBlock): ColorToken {
+  if (kind === 'break' || status === 'missed') return 'onSurfaceVariant';
+  return status === 'open' ? 'onTaskColor' : 'onSurface';
+}
+
+/** A block's name and details, on as many lines as its `height` allows. */
+export function BlockText({ block, height, hasBadge }: BlockTextProps): ReactNode {
+  const maxFontScale = Math.min(BLOCK_MAX_FONT_SCALE, height / LINE_HEIGHT);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
+  const detailProps = { block, color: getTextColor(block), maxFontScale };
+  // A detail that does not fit wraps out of view, so none is shown truncated.
+  const detailRowStyle = [styles.detailRow, { height: DETAIL_LINE_HEIGHT * fontScale }];
+  const isRunningTask = isRunning(block, useNow()) && block.kind === 'task';
+  const runningDetails = isRunningTask && <RunningDetails {...detailProps} />;
+
+  const name = (
+    <Text
+      variant={lineCount === 0 ? 'captionStrong' : 'bodyStrong'}
+      color={detailProps.color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScale}
+      style={styles.name}
+    >
+      {block.taskName}
+    </Text>
+  );
+
+  if (lineCount < 2) {
+    return (
+      <View style={[styles.singleLine, hasBadge && styles.besideBadge]}>
+        {name}
+        <View style={[detailRowStyle, styles.inlineDetails]}>
+          <StatusDetails {...detailProps}>{runningDetails}</StatusDetails>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.multiline}>
+      <View style={hasBadge && styles.besideBadge}>
+        {name}
+        <View style={detailRowStyle}>
+          <StatusDetails {...detailProps}>{lineCount === 2 && runningDetails}</StatusDetails>
+        </View>
+      </View>
+      {lineCount > 2 && runningDetails && <View style={detailRowStyle}>{runningDetails}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  singleLine: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+  },
+  multiline: {
+    flex: 1,
+    justifyContent: 'space-between',
+    maxHeight: 130,
+    paddingHorizontal: 12,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  besideBadge: { marginRight: CHECK_IN_BADGE_WIDTH },
+  name: { flexShrink: 1 },
+  detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, overflow: 'hidden' },
+  inlineDetails: { flex: 1, justifyContent: 'flex-end', minWidth: 68 },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { CheckInPhoto } from '@/components/CheckInPhoto';
+import { Touchable } from '@/components/Touchable';
+import { canCheckIn } from '@/lib/schedule/status';
+import type { ScheduledBlock } from '@/lib/schedule/types';
+import { useNow } from '@/store/hooks';
+import { applyOpacity, RADIUS, useTheme } from '@/theme';
+import type { Palette } from '@/theme/palettes';
+
+import { BLOCK_COLUMN, getBlockFrame } from '../../geometry';
+import { useBlockInteractions } from '../../hooks/useBlockInteractions';
+import type { MoveBlock } from '../../hooks/useMoveBlock';
+import { BlockText } from './BlockText';
+import { CheckInBadge } from './CheckInBadge';
+
+const MAX_THUMBNAIL_SIZE = 48;
+const MIN_THUMBNAIL_SIZE = 24;
+const THUMBNAIL_MARGIN = 7;
+
+export interface BlockProps {
+  block: ScheduledBlock;
+  moveBlock: MoveBlock;
+}
+
+function getSurfaceStyle({ kind, status, color }: ScheduledBlock, colors: Palette): ViewStyle {
+  if (kind === 'break')
+    return { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
+  if (status === 'open') return { backgroundColor: color, borderColor: color };
+  if (status === 'missed') return { borderColor: color, borderStyle: 'dashed' };
+  return { backgroundColor: applyOpacity(color, 0.2), borderColor: applyOpacity(color, 0.25) };
+}
+
+/** A block's surface, text and controls. It fills its parent. */
+export function BlockContent({ block, moveBlock }: BlockProps): ReactNode {
+  const { colors } = useTheme();
+  const interactionProps = useBlockInteractions(block, moveBlock);
+  const hasBadge = canCheckIn(block, useNow());
+  const { height } = getBlockFrame(block);
+  const thumbnailSize = Math.min(MAX_THUMBNAIL_SIZE, height - 2 * THUMBNAIL_MARGIN - 2);
+
+  return (
+    <View style={[styles.surface, getSurfaceStyle(block, colors)]}>
+      <Touchable {...interactionProps} style={styles.target}>
+        <BlockText block={block} height={height} hasBadge={hasBadge} />
+        {block.photoPath !== null && thumbnailSize >= MIN_THUMBNAIL_SIZE && (
+          <CheckInPhoto
+            photoPath={block.photoPath}
+            size="thumbnail"
+            color={block.color}
+            style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}
+          />
+        )}
+      </Touchable>
+      {hasBadge && <CheckInBadge block={block} blockHeight={height} />}
+    </View>
+  );
+}
+
+export function StaticBlock(props: BlockProps): ReactNode {
+  const backgroundColor = useTheme().colors.background;
+  return (
+    <View style={[styles.frame, getBlockFrame(props.block), { backgroundColor }]}>
+      <BlockContent {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...BLOCK_COLUMN, borderRadius: RADIUS.block },
+  surface: { flex: 1, borderWidth: 1, borderRadius: RADIUS.block },
+  target: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  thumbnail: { margin: THUMBNAIL_MARGIN, marginLeft: 0, borderRadius: 9 },
+});

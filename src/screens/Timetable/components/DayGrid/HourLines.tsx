@@ -1,0 +1,52 @@
+import range from 'lodash/range';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { formatTime } from '@/lib/date/format';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/date/localTime';
+import { useSetting } from '@/store/hooks';
+import { createStyleHook } from '@/theme';
+
+import { LABEL_COLUMN_WIDTH, MINUTE_HEIGHT } from '../../geometry';
+
+const HOUR_MINUTES = range(0, MINUTES_PER_DAY + 1, MINUTES_PER_HOUR);
+const ROW_HEIGHT = 24;
+
+export function HourLines(): ReactNode {
+  const styles = useStyles();
+  const clockFormat = useSetting('clockFormat');
+
+  return (
+    <View aria-hidden style={styles.grid}>
+      {HOUR_MINUTES.map((minute) => (
+        <View key={minute} style={[styles.row, { top: minute * MINUTE_HEIGHT - ROW_HEIGHT / 2 }]}>
+          <Text
+            variant="small"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {formatTime(minute, clockFormat).replace(':00 ', ' ')}
+          </Text>
+          <View style={styles.line} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  grid: { height: MINUTES_PER_DAY * MINUTE_HEIGHT, pointerEvents: 'none' },
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: ROW_HEIGHT,
+  },
+  label: { width: LABEL_COLUMN_WIDTH - 4 },
+  line: { flex: 1, height: 1, backgroundColor: colors.outlineVariant },
+}));

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useTabBarInset } from '@/components/TabBar';
+import { useAppSelector } from '@/store/hooks';
+
+import { FLOATING_CONTROLS_HEIGHT, GRID_TOP_PADDING } from '../../geometry';
+import { useBlockDrag } from '../../hooks/useBlockDrag';
+import { useCreateGesture } from '../../hooks/useCreateGesture';
+import { useGridScroll } from '../../hooks/useGridScroll';
+import { useMoveBlock } from '../../hooks/useMoveBlock';
+import type { TimetableDay } from '../../types';
+import { StaticBlock } from '../Block';
+import { DraggableBlock } from '../Block/DraggableBlock';
+import { DragFeedback } from './DragFeedback';
+import { DragOutline } from './DragOutline';
+import { EmptyDayCard } from './EmptyDayCard';
+import { HourLines } from './HourLines';
+import { NowLine } from './NowLine';
+
+export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
+  const { scrollRef, scrollOffset, visibleHeight, handleLayout } = useGridScroll(day);
+  const drag = useBlockDrag(scrollRef, scrollOffset);
+  const createGesture = useCreateGesture(day, drag);
+  const [scrollGesture] = useState(() => Gesture.Native());
+  const moveBlock = useMoveBlock();
+  const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
+  const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
+
+  return (
+    <View style={styles.viewport} onLayout={handleLayout}>
+      <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+        <Animated.ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          scrollEventThrottle={16}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingTop: GRID_TOP_PADDING, paddingBottom }}
+        >
+          <View>
+            <GestureDetector gesture={createGesture} touchAction="pan-y">
+              <View collapsable={false}>
+                <HourLines />
+              </View>
+            </GestureDetector>
+            {day.blocks.map((block) =>
+              block.id === selectedId && !day.isPast && block.status !== 'done' ? (
+                <DraggableBlock
+                  key={block.id}
+                  block={block}
+                  drag={drag}
+                  scrollGesture={scrollGesture}
+                  moveBlock={moveBlock}
+                />
+              ) : (
+                <StaticBlock key={block.id} block={block} moveBlock={moveBlock} />
+              ),
+            )}
+            <DragOutline drag={drag} blocks={day.blocks} />
+            {day.isToday && <NowLine />}
+          </View>
+        </Animated.ScrollView>
+      </GestureDetector>
+      {day.isLoaded && day.blocks.length === 0 && !day.isDayOff && (
+        <EmptyDayCard isPast={day.isPast} drag={drag} />
+      )}
+      <DragFeedback
+        drag={drag}
+        scrollRef={scrollRef}
+        scrollOffset={scrollOffset}
+        visibleHeight={visibleHeight}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ viewport: { flex: 1 } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { DateRangeSheet } from '@/components/DateRangeSheet';
+import { useSubmitOnce } from '@/components/useSubmitOnce';
+import { useUndoToast } from '@/components/useUndoToast';
+import { countDays, type DateRange } from '@/lib/date/localDate';
+import { formatCount } from '@/lib/text';
+import { useCancelDateRangeMutation } from '@/store/endpoints/replanning';
+import { useToday } from '@/store/hooks';
+
+import type { DaySheetProps } from '../../types';
+
+export function DaysOffSheet({ day, onClose }: DaySheetProps): ReactNode {
+  const today = useToday();
+  const [cancelDateRange] = useCancelDateRangeMutation();
+  const reportChange = useUndoToast();
+
+  const submitRange = useSubmitOnce(async (range: DateRange) => {
+    onClose();
+    await reportChange(
+      cancelDateRange(range),
+      () => `${formatCount(countDays(range), 'day')} off. Enjoy the rest.`,
+    );
+    return true;
+  });
+
+  return (
+    <DateRangeSheet
+      title="Days off"
+      description="Their blocks are put away until you restore them, and your streaks hold."
+      initialDate={day.isPast ? today : day.date}
+      minDate={today}
+      confirmLabel="Take days off"
+      onConfirm={submitRange}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useIsFocused } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { PrimaryFill } from '@/components/PrimaryFill';
+import { useTabBarInset } from '@/components/TabBar';
+import { useToast } from '@/components/Toast';
+import { Touchable } from '@/components/Touchable';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { setSelectedDate } from '@/store/slices/timetable';
+import { createStyleHook, RADIUS } from '@/theme';
+
+import { openNewBlock } from '../navigation';
+import type { TimetableDay } from '../types';
+import { BlockActionBar } from './BlockActionBar';
+
+/** Above the tab bar: the selected block's actions, or else the Today and add buttons. */
+export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const bottom = useTabBarInset();
+  const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
+  const selectedBlock = day.blocks.find(
+    (block) => block.id === selectedId && block.status !== 'done',
+  );
+
+  const { setExtraOffset } = useToast();
+  const [height, setHeight] = useState(0);
+  const toastOffset = useIsFocused() ? height : 0;
+  useEffect(() => {
+    setExtraOffset(toastOffset);
+    return () => setExtraOffset(0);
+  }, [setExtraOffset, toastOffset]);
+
+  return (
+    <View
+      style={[styles.container, { bottom }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {selectedBlock && (
+        <BlockActionBar key={selectedBlock.id} block={selectedBlock} isPast={day.isPast} />
+      )}
+      {!selectedBlock && !day.isToday && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={Undo2}
+          label="Today"
+          onPress={() => dispatch(setSelectedDate(null))}
+          style={styles.todayButton}
+        />
+      )}
+      {!selectedBlock && !day.isPast && !day.isDayOff && (
+        <Touchable
+          aria-label="Add block"
+          onPress={() => openNewBlock(day.date)}
+          style={styles.addButton}
+        >
+          <PrimaryFill />
+          <Icon icon={Plus} color="onPrimary" size={26} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  container: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  todayButton: {
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  addButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 56,
+    marginLeft: 'auto',
+    marginRight: 6,
+    borderRadius: RADIUS.pill,
+    boxShadow: shadows.floating,
+  },
+}));

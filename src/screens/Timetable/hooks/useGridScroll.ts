@@ -1,0 +1,75 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import {
+  type AnimatedRef,
+  type SharedValue,
+  useAnimatedRef,
+  useScrollOffset,
+} from 'react-native-reanimated';
+
+import { useTabBarInset } from '@/components/TabBar';
+import { getMinuteOfDay, MINUTES_PER_HOUR } from '@/lib/date/localTime';
+import { useAppSelector, useNow } from '@/store/hooks';
+
+import { HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
+import type { TimetableDay } from '../types';
+
+const EMPTY_DAY_START_MIN = 8 * MINUTES_PER_HOUR;
+/** The position of a revealed minute, as a fraction of the visible height. */
+const REVEAL_POSITION = 0.35;
+/** A longer gap between two refreshes means that the app was reopened. */
+const REOPEN_GAP_MS = 15 * 60_000;
+
+export interface GridScroll {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
+  /** The height of the viewport above the tab bar. */
+  visibleHeight: number;
+  handleLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Opens today at the now-line and another day at its first block, and reveals a new block. */
+export function useGridScroll(day: TimetableDay): GridScroll {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const tabBarInset = useTabBarInset();
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const now = useNow();
+  const revealRequest = useAppSelector((state) => state.timetable.revealRequest);
+  const isReady = useIsFocused() && day.isLoaded && visibleHeight > 0;
+  const lastShown = useRef({ date: '', now, revealRequest });
+
+  const updateScrollPosition = useEffectEvent(() => {
+    const previous = lastShown.current;
+    lastShown.current = { date: day.date, now, revealRequest };
+    const wasReopened = Math.abs(now.getTime() - previous.now.getTime()) > REOPEN_GAP_MS;
+
+    function scrollToMinute(minute: number, topMargin: number): void {
+      const y = Math.max(0, minute * MINUTE_HEIGHT - topMargin);
+      scrollRef.current?.scrollTo({ y, animated: false });
+    }
+
+    if (revealRequest && revealRequest !== previous.revealRequest) {
+      const viewportY = revealRequest.minute * MINUTE_HEIGHT - scrollOffset.get();
+      const isVisible = viewportY >= 0 && viewportY <= visibleHeight - HOUR_HEIGHT;
+      if (!isVisible) scrollToMinute(revealRequest.minute, visibleHeight * REVEAL_POSITION);
+    } else if (day.isToday && (day.date !== previous.date || wasReopened)) {
+      scrollToMinute(getMinuteOfDay(now), visibleHeight * REVEAL_POSITION);
+    } else if (day.date !== previous.date) {
+      scrollToMinute(day.blocks[0]?.startMin ?? EMPTY_DAY_START_MIN, 0);
+    }
+  });
+
+  useEffect(() => {
+    if (isReady) updateScrollPosition();
+  }, [isReady, day.date, now, revealRequest]);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // A hidden screen reports a height of 0.
+    if (nativeEvent.layout.height > 0) setVisibleHeight(nativeEvent.layout.height - tabBarInset);
+  }
+
+  return { scrollRef, scrollOffset, visibleHeight, handleLayout };
+}

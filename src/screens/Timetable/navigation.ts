@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import type { LocalDate } from '@/lib/date/localDate';
+import type { TimeRange } from '@/lib/date/localTime';
+
+export function openNewBlock(date: LocalDate, range?: TimeRange): void {
+  router.navigate({ pathname: '/block-editor', params: { date, ...range } });
+}
+
+export function openBlockEditor(occurrenceId: string): void {
+  router.navigate({ pathname: '/block-editor', params: { occurrenceId } });
+}
+
+export function openCheckIn(occurrenceId: string): void {
+  router.navigate({ pathname: '/check-in/[occurrenceId]', params: { occurrenceId } });
+}
+
+export function openCheckInDetail(checkInId: string): void {
+  router.navigate({ pathname: '/check-in-detail/[checkInId]', params: { checkInId } });
+}

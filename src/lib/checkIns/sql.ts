@@ -16,6 +16,7 @@ export interface CheckInFilter {
 /** The last row of the previous page. */
 export type CheckInCursor = Pick<CheckIn, 'date' | 'startMin' | 'id'>;
 
+// CROSS JOIN keeps CheckIn as the outer loop, so its index supplies the order.
 const SELECT_CHECK_INS = `
   SELECT CheckIn.*, Task.name AS taskName, Task.color
   FROM CheckIn CROSS JOIN Task ON Task.id = CheckIn.taskId`;
@@ -46,11 +47,15 @@ export function listCheckInPage(
     parameters.push(taskId);
   }
   if (range) {
+    // SQLite seeks by one upper bound only, so the range also ends at the cursor.
     conditions.push('date BETWEEN ? AND ?');
     parameters.push(range.startDate, cursor?.date ?? range.endDate);
   }
   if (searchKey) {
-    conditions.push('(instr(reflectionKey, ?) OR instr(nameKey, ?))');
+    // Unlike LIKE, instr has no wildcards. The subquery tests each name once, before the join.
+    conditions.push(
+      '(instr(reflectionKey, ?) OR taskId IN (SELECT id FROM Task WHERE instr(nameKey, ?)))',
+    );
     parameters.push(searchKey, searchKey);
   }
   if (cursor) {

@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getButton, openApp, test, waitForApp } from '../support/fixtures';
+
+function getPermissionStatus(page: Page) {
+  return page.evaluate(() => devControls.notifier.getPermissionStatus());
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { scenario: null });
+  await page.evaluate(() => devControls.notifier.setPermissionStatus('undetermined'));
+});
+
+test('three panels lead to the notification request', async ({ page }) => {
+  for (const title of ['Shape your day', 'Show up', 'A missed day mends in gold']) {
+    await expect(page.getByRole('heading')).toContainText(title);
+    await getButton(page, 'Continue').tap();
+  }
+  await getButton(page, 'Turn on reminders').tap();
+
+  await expect(page.getByRole('tab', { name: 'Timetable', selected: true })).toBeVisible();
+  expect(await getPermissionStatus(page)).toBe('granted');
+});
+
+test('declining reminders finishes onboarding permanently', async ({ page }) => {
+  await getButton(page, 'Skip').tap();
+  await getButton(page, 'Not now').tap();
+  await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();
+  expect(await getPermissionStatus(page)).toBe('undetermined');
+
+  await page.reload();
+  await waitForApp(page);
+
+  await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();
+});

@@ -1,0 +1,27 @@
+import bowlImage from '@assets/brand/bowl.webp';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glow } from '@/components/Glow';
+import { type BeadState, StreakChain } from '@/components/StreakChain';
+import { TASK_COLORS } from '@/lib/tasks/colors';
+import { useTheme } from '@/theme';
+
+const BEAD_STATES: BeadState[] = ['done', 'done', 'done', 'mended', 'done', 'done', 'pending'];
+
+/** The mended bowl above a streak with one mended day. */
+export function MendIllustration(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={styles.bowl}>
+        <Glow color={colors.gold} size={380} opacity={0.55} />
+        <Image source={bowlImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      </View>
+      <StreakChain states={BEAD_STATES} color={TASK_COLORS[0].hex} beadSize={29} gap={9} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bowl: { width: 280, height: 280, marginVertical: -14 } });

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import type { TopStreak } from '@/lib/statistics/types';
+import { formatCount } from '@/lib/text';
+import { RADIUS } from '@/theme';
+
+const BAR_HEIGHT = 8;
+const DIGIT_WIDTH = 11;
+
+/** `streaks` are in descending order of length. */
+export function TopStreaks({ streaks }: { streaks: TopStreak[] }): ReactNode {
+  const maxLength = streaks[0]?.streakLength ?? 1;
+  // One width for every count gives the bars a common scale.
+  const countWidth = String(maxLength).length * DIGIT_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="label" color="onSurfaceVariant">
+        Top streaks
+      </Text>
+      {streaks.map(({ taskId, taskName, color, streakLength }) => (
+        <View
+          key={taskId}
+          accessible
+          role="img"
+          aria-label={`${taskName}, longest streak ${formatCount(streakLength, 'day')}`}
+          style={styles.row}
+        >
+          <Text numberOfLines={2} style={styles.name}>
+            {taskName}
+          </Text>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${(100 * streakLength) / maxLength}%`, backgroundColor: color },
+              ]}
+            />
+          </View>
+          <Text variant="bodyStrong" style={[styles.count, { minWidth: countWidth }]}>
+            {streakLength}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { width: '42%', lineHeight: 20 },
+  track: { flex: 1 },
+  bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.pill },
+  count: { textAlign: 'right' },
+});

@@ -4,6 +4,7 @@ import { createDatabase } from '@/database/createDatabase';
 import { migrateDatabase } from '@/database/migrateDatabase';
 import type { PlatformServices } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
+import { createDocumentPicker } from '@/services/device/documentPicker';
 import { createImageProcessor } from '@/services/device/imageProcessor';
 import { createLogger } from '@/services/device/logger';
 import { createPhotoPicker } from '@/services/device/photoPicker';
@@ -11,6 +12,7 @@ import { createRandom } from '@/services/device/random';
 import { DATABASE_NAME, openSqlConnection } from '@/services/device/sqlConnection';
 import type { SettingsStorage } from '@/services/SettingsStorage';
 
+import { FakeArchiver } from '../fakes/FakeArchiver';
 import { FakeBlocker } from '../fakes/FakeBlocker';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeHaptics } from '../fakes/FakeHaptics';
@@ -20,10 +22,12 @@ import { FakeSettingsStorage } from '../fakes/FakeSettingsStorage';
 import { FakeTimeZoneMonitor } from '../fakes/FakeTimeZoneMonitor';
 import { seedScenario } from '../scenarios';
 import { BrowserFileStore } from './BrowserFileStore';
+import { BrowserShareSheet } from './BrowserShareSheet';
 import { drawSamplePhotos } from './drawSamplePhotos';
 
 /** The services that a browser lacks. `devControls` exposes each of them. */
 export interface BrowserFakes {
+  archiver: FakeArchiver;
   blocker: FakeBlocker;
   clock: FakeClock;
   fileStore: BrowserFileStore;
@@ -33,10 +37,12 @@ export interface BrowserFakes {
 
 export function createBrowserFakes(now: string | null): BrowserFakes {
   const clock = new FakeClock(now);
+  const fileStore = new BrowserFileStore();
   return {
+    archiver: new FakeArchiver(fileStore),
     blocker: new FakeBlocker(clock),
     clock,
-    fileStore: new BrowserFileStore(),
+    fileStore,
     haptics: new FakeHaptics(),
     notifier: new FakeNotifier(clock),
   };
@@ -73,6 +79,7 @@ export function createBrowserServices(
 ): PlatformServices {
   return {
     ...fakes,
+    documentPicker: createDocumentPicker(),
     imageProcessor: createImageProcessor(),
     logger: createLogger(),
     openSqlConnection: () =>
@@ -80,6 +87,7 @@ export function createBrowserServices(
     photoPicker: createPhotoPicker(),
     random: createRandom(),
     settingsStorage: scenario === null ? AsyncStorage : createOnboardedSettingsStorage(),
+    shareSheet: new BrowserShareSheet(fakes.fileStore),
     timeZoneMonitor: new FakeTimeZoneMonitor(),
   };
 }

@@ -1,4 +1,7 @@
-import type { FileStore } from '@/services/FileStore';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+
+import type { DirectoryInfo, FileStore, TemporaryFileKind } from '@/services/FileStore';
 
 /** Holds files in memory. */
 export class FakeFileStore implements FileStore {
@@ -7,6 +10,7 @@ export class FakeFileStore implements FileStore {
   /** Keyed by URI. */
   readonly temporaryFiles = new Map<string, Uint8Array>();
   documentDirectoryUri = 'file:///documents/';
+  availableByteCount = 64e9;
   private isDiskFull = false;
   private temporaryFileCount = 0;
 
@@ -15,17 +19,22 @@ export class FakeFileStore implements FileStore {
   }
 
   /** Returns the URI of the new file. */
-  createTemporaryFile(bytes: Uint8Array): string {
+  createTemporaryFile(
+    bytes: Uint8Array,
+    kind: TemporaryFileKind = 'sourcePhoto',
+    fileName?: string,
+  ): string {
     this.temporaryFileCount += 1;
-    const uri = `file:///cache/${this.temporaryFileCount}`;
+    const uri = `file:///cache/${kind}/${fileName ?? this.temporaryFileCount}`;
     this.temporaryFiles.set(uri, bytes);
     return uri;
   }
 
   readUri(uri: string): Promise<Uint8Array> {
-    const path = uri.replace(this.documentDirectoryUri, '');
-    const bytes = this.temporaryFiles.get(uri) ?? this.files.get(path);
-    return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`ENOENT: ${uri}`));
+    const bytes = this.temporaryFiles.get(uri);
+    return bytes
+      ? Promise.resolve(bytes)
+      : this.readFile(uri.replace(this.documentDirectoryUri, ''));
   }
 
   writeFile(path: string, bytes: Uint8Array): Promise<void> {
@@ -34,8 +43,33 @@ export class FakeFileStore implements FileStore {
     return Promise.resolve();
   }
 
+  /** Returns the files at any depth in `directory`, each with its path relative to it. */
+  listFiles(directory: string): [string, Uint8Array][] {
+    const prefix = directory === '' ? '' : `${directory}/`;
+    return [...this.files]
+      .filter(([path]) => path.startsWith(prefix))
+      .map(([path, bytes]) => [path.slice(prefix.length), bytes]);
+  }
+
   getUri(path: string): string {
     return this.documentDirectoryUri + path;
+  }
+
+  getAvailableByteCount(): number {
+    return this.isDiskFull ? 0 : this.availableByteCount;
+  }
+
+  getDirectoryInfo(path: string): Promise<DirectoryInfo> {
+    const files = this.listFiles(path);
+    return Promise.resolve({
+      childNames: uniq(files.map(([relativePath]) => relativePath.replace(/\/.*/, ''))),
+      byteCount: sumBy(files, ([, bytes]) => bytes.length),
+    });
+  }
+
+  readFile(path: string): Promise<Uint8Array> {
+    const bytes = this.files.get(path);
+    return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`ENOENT: ${path}`));
   }
 
   async importFile(sourceUri: string, path: string): Promise<void> {
@@ -43,13 +77,33 @@ export class FakeFileStore implements FileStore {
     await this.deleteTemporaryFile(sourceUri);
   }
 
+  async moveDirectory(sourcePath: string, path: string): Promise<void> {
+    for (const [relativePath, bytes] of this.listFiles(sourcePath)) {
+      await this.writeFile(`${path}/${relativePath}`, bytes);
+    }
+    await this.deleteFile(sourcePath);
+  }
+
   deleteTemporaryFile(uri: string): Promise<void> {
     this.temporaryFiles.delete(uri);
     return Promise.resolve();
   }
 
-  deleteFile(path: string): Promise<void> {
-    this.files.delete(path);
+  clearTemporaryFiles(kinds: readonly TemporaryFileKind[]): Promise<void> {
+    for (const uri of this.temporaryFiles.keys()) {
+      if (kinds.some((kind) => uri.includes(`/${kind}/`))) this.temporaryFiles.delete(uri);
+    }
+    return Promise.resolve();
+  }
+
+  async deleteFile(path: string): Promise<void> {
+    if (this.files.delete(path)) return;
+    for (const [relativePath] of this.listFiles(path)) {
+      await this.deleteFile(`${path}/${relativePath}`);
+    }
+  }
+
+  excludeFromCloudBackup(): Promise<void> {
     return Promise.resolve();
   }
 }

@@ -2,7 +2,15 @@ import type { SqlExecutor } from '@/services/Database';
 
 import { deleteRows, upsertRows } from './tables';
 
-type MetadataKey = 'generatedThroughDate' | 'photoDirectory' | 'checkInDraft';
+/** A backup carries `generatedThroughDate`. The other entries describe this device. */
+type MetadataKey =
+  | 'generatedThroughDate'
+  | 'photoDirectory'
+  | 'checkInDraft'
+  | 'lastExportAt'
+  | 'lastShareAt'
+  | 'pendingSettings'
+  | 'pendingPurge';
 
 export async function getMetadata(executor: SqlExecutor, key: MetadataKey): Promise<string | null> {
   const [row] = await executor.getRows<{ value: string }>(

@@ -1,6 +1,8 @@
+import type { Archiver } from './Archiver';
 import type { Blocker } from './Blocker';
 import type { Clock } from './Clock';
 import type { Database, SqlExecutor } from './Database';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
 import type { Haptics } from './Haptics';
 import type { ImageProcessor } from './ImageProcessor';
@@ -9,12 +11,15 @@ import type { Notifier } from './Notifier';
 import type { PhotoPicker } from './PhotoPicker';
 import type { Random } from './Random';
 import type { SettingsStorage } from './SettingsStorage';
+import type { ShareSheet } from './ShareSheet';
 import type { TimeZoneMonitor } from './TimeZoneMonitor';
 
 /** What an entry point passes to `App`. */
 export interface PlatformServices {
+  archiver: Archiver;
   blocker: Blocker;
   clock: Clock;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   haptics: Haptics;
   imageProcessor: ImageProcessor;
@@ -24,6 +29,7 @@ export interface PlatformServices {
   photoPicker: PhotoPicker;
   random: Random;
   settingsStorage: SettingsStorage;
+  shareSheet: ShareSheet;
   timeZoneMonitor: TimeZoneMonitor;
 }
 

@@ -1,15 +1,20 @@
-import { deleteAllMarkedFiles } from '@/commands/shared/pendingFileDeletions';
+import { cleanUpStorage } from '@/commands/cleanUpStorage';
+import { getPendingSettings } from '@/commands/shared/replaceAllData';
 import { migrateDatabase } from '@/database/migrateDatabase';
 import { getPhotoDirectory } from '@/lib/checkIns/photoFiles';
 
+import { applyPendingSettings, applyPhotoDirectory } from './applyReplacement';
 import type { AppRuntime } from './createRuntime';
 import { refreshApp } from './refreshApp';
-import { setPhotoDirectory } from './slices/environment';
 
 /** Prepares stored data for the first screen. Rejects, changing nothing, if it cannot be opened. */
 export async function startApp({ services, store, rehydration }: AppRuntime): Promise<void> {
-  await Promise.all([migrateDatabase(services.database), rehydration]);
-  await deleteAllMarkedFiles(services);
-  store.dispatch(setPhotoDirectory(await services.database.runExclusive(getPhotoDirectory)));
+  const { database } = services;
+  await Promise.all([migrateDatabase(database), rehydration]);
+
+  const pendingSettings = await database.runExclusive(getPendingSettings);
+  if (pendingSettings) await store.dispatch(applyPendingSettings(pendingSettings));
+  await cleanUpStorage(services);
+  await store.dispatch(applyPhotoDirectory(await database.runExclusive(getPhotoDirectory)));
   await store.dispatch(refreshApp());
 }

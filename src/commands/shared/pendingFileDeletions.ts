@@ -14,6 +14,11 @@ export function unmarkFilesForDeletion(executor: SqlExecutor, paths: string[]): 
   return deleteRows(executor, 'PendingFileDeletion', 'path', paths);
 }
 
+export async function listMarkedFiles(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.getRows<{ path: string }>('SELECT path FROM PendingFileDeletion');
+  return rows.map((row) => row.path);
+}
+
 /** Deletes marked files. A failure is logged, and the marks stay for the next launch. */
 export async function deleteMarkedFiles(services: Services, paths: string[]): Promise<void> {
   try {
@@ -26,9 +31,5 @@ export async function deleteMarkedFiles(services: Services, paths: string[]): Pr
 
 /** Runs at launch only: at any later time a marked file can belong to a check-in being saved. */
 export async function deleteAllMarkedFiles(services: Services): Promise<void> {
-  const rows = await services.database.runExclusive((executor) =>
-    executor.getRows<{ path: string }>('SELECT path FROM PendingFileDeletion'),
-  );
-  const paths = rows.map((row) => row.path);
-  await deleteMarkedFiles(services, paths);
+  await deleteMarkedFiles(services, await services.database.runExclusive(listMarkedFiles));
 }

@@ -1,7 +1,9 @@
+import type { BackupErrorDetail } from './backupErrors';
 import type { ScheduleErrorDetail } from './scheduleErrors';
 
 export type ErrorDetail =
   | ScheduleErrorDetail
+  | BackupErrorDetail
   | { code: 'check_in_not_open' }
   | { code: 'check_in_closed' }
   | { code: 'check_in_exists' }
@@ -27,8 +29,9 @@ export class AppError extends Error {
   }
 }
 
-/** Matches SQLITE_FULL, Android's ENOSPC and iOS's NSFileWriteOutOfSpaceError. */
-const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+/** Matches SQLITE_FULL, ENOSPC, NSFileWriteOutOfSpaceError and the zip library's short write. */
+const DISK_FULL_PATTERN =
+  /disk is full|ENOSPC|no space left|out of space|enough space|failed to write extracted file/i;
 
 /** Classifies a thrown value, or its serialized form from RTK Query. */
 export function getErrorDetail(error: unknown): ErrorDetail {

@@ -1,4 +1,5 @@
 import { getErrorDetail } from './AppError';
+import { getBackupErrorMessage } from './backupErrors';
 import { getScheduleErrorMessage } from './scheduleErrors';
 
 /** Returns the user-facing text for `error`. */
@@ -27,6 +28,8 @@ export function getErrorMessage(error: unknown): string {
       return 'You have opened today’s box. New ones arrive tomorrow.';
     case 'blocked_app_limit':
       return `Your phone can block up to ${detail.limit} apps. Choose fewer; your earlier selection stays for now.`;
+    case 'backup_refused':
+      return getBackupErrorMessage(detail);
     case 'disk_full':
       return 'Your phone’s storage is full. Free some space, then try again.';
     case 'unexpected':

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import BackgroundService from 'react-native-background-actions';
 
 import { AppBlocker } from '../../../modules/app-blocker';
 import type { TimeZoneMonitor } from '../TimeZoneMonitor';
@@ -8,6 +9,8 @@ export function createTimeZoneMonitor(): TimeZoneMonitor {
     async reloadIfChanged() {
       const cachedOffsetMinutes = -new Date().getTimezoneOffset();
       if (AppBlocker.getUtcOffsetMinutes() !== cachedOffsetMinutes) {
+        // A reload discards the schedule watcher's task without releasing its wake lock.
+        await BackgroundService.stop();
         await reloadAppAsync('time zone changed');
       }
     },

@@ -1,7 +1,0 @@
-import { requireNativeModule } from 'expo';
-
-import type { Blocker } from '../Blocker';
-
-export function createBlocker(): Blocker {
-  return requireNativeModule<Blocker>('AppBlocker');
-}

@@ -17,6 +17,11 @@ async function waitForAuthorizationStatus(): Promise<void> {
     if ((await AppBlocker.getAuthorizationStatus()) !== 'notDetermined') return;
     await new Promise((resolve) => setTimeout(resolve, STATUS_POLL_INTERVAL_MS));
   }
+
+  // Only a request is documented to set the status, and it shows no prompt to an authorized app.
+  // If it fails, the status stays `notDetermined` and Settings offers to ask again.
+  const wasAuthorized = (await AppBlocker.listActivityNames()).length > 0;
+  if (wasAuthorized) await AppBlocker.requestAuthorization().catch(() => false);
 }
 
 async function setSchedule(tokens: string[], intervals: BlockingInterval[]): Promise<void> {

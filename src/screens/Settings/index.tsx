@@ -8,6 +8,7 @@ import { GUTTER } from '@/theme';
 
 import { DataSection } from './components/DataSection';
 import { DisplaySection } from './components/DisplaySection';
+import { FocusSection } from './components/FocusSection';
 import { PlanningSection } from './components/PlanningSection';
 
 export function SettingsScreen(): ReactNode {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TabHeader title="Settings" />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <FocusSection />
         <PlanningSection />
         <DisplaySection />
         <DataSection />

@@ -1,0 +1,1 @@
+export { BlockedAppsScreen as default } from '@/screens/BlockedApps';

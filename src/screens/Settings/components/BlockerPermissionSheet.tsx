@@ -10,14 +10,14 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { createStyleHook, RADIUS } from '@/theme';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
 import type { BlockerPermission } from '@/services/Blocker';
 import { useRequestBlockerPermissionMutation } from '@/store/endpoints/blocker';
+import { createStyleHook, RADIUS } from '@/theme';
 
 interface PermissionContent {
   title: string;
@@ -116,6 +116,10 @@ export function BlockerPermissionSheet({
 
 const useStyles = createStyleHook(({ colors }) => ({
   purpose: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 4, marginBottom: 12 },
-  iconBackground: { padding: 16, borderRadius: RADIUS.pill, backgroundColor: colors.primaryContainer },
+  iconBackground: {
+    padding: 16,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primaryContainer,
+  },
   purposeText: { flex: 1 },
 }));

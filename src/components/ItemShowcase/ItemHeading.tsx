@@ -22,13 +22,15 @@ export function ItemHeading({ name, rarity }: { name: string; rarity: Rarity }):
 
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: applyOpacity(RARITY_TINTS[rarity], 0.18) }]}>
-        <Svg aria-hidden width={diamondPaths.length * DIAMOND_SIZE} height={DIAMOND_SIZE}>
-          <Path d={diamondPaths.join('')} fill={colors[rarity]} />
-        </Svg>
-        <Text variant="captionStrong" color={rarity}>
-          {RARITY_LABELS[rarity]}
-        </Text>
+      <View style={[styles.badgeBase, { backgroundColor: colors.surface }]}>
+        <View style={[styles.badge, { backgroundColor: applyOpacity(RARITY_TINTS[rarity], 0.22) }]}>
+          <Svg aria-hidden width={diamondPaths.length * DIAMOND_SIZE} height={DIAMOND_SIZE}>
+            <Path d={diamondPaths.join('')} fill={colors[rarity]} />
+          </Svg>
+          <Text variant="captionStrong" color={rarity}>
+            {RARITY_LABELS[rarity]}
+          </Text>
+        </View>
       </View>
       <Text role="heading" variant="titleLarge" isCentered>
         {name}
@@ -39,6 +41,8 @@ export function ItemHeading({ name, rarity }: { name: string; rarity: Rarity }):
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 8 },
+  // An opaque base keeps the label's contrast independent of the glow behind it.
+  badgeBase: { borderRadius: RADIUS.pill },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,7 +18,7 @@ export function RarityGlow({ rarity, artSize }: RarityEffectProps): ReactNode {
     <Glow
       color={RARITY_TINTS[rarity]}
       size={artSize * (1.3 + 0.06 * tierIndex)}
-      opacity={0.45 + 0.08 * tierIndex}
+      opacity={0.4 + 0.07 * tierIndex}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueryFallback } from '@/components/QueryFallback';
@@ -13,7 +13,8 @@ import { ItemGrid } from './components/ItemGrid';
 /** A new `itemId` parameter clears the filter and scrolls to that item. */
 export function CollectionScreen(): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
-  const ownedItemsQuery = useListOwnedItemsQuery(undefined, { skip: !useIsFocused() });
+  // Not skipped while the tab is hidden: no schedule write or check-in invalidates it.
+  const ownedItemsQuery = useListOwnedItemsQuery(undefined);
   const ownedItems = ownedItemsQuery.data;
 
   return (

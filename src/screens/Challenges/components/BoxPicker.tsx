@@ -59,7 +59,8 @@ export function BoxPicker({ onPick }: { onPick: (reward: PickRewardResult) => vo
       <Glow color={colors.gold} size={GLOW_SIZE} opacity={0.26} />
       <BoxRow
         title="Pick a box"
-        message="All three done. Open one before midnight."
+        titleVariant="titleLarge"
+        message="All three done. Yours until midnight."
         renderBox={(boxIndex) => (
           <Touchable
             aria-label={formatBoxName(boxIndex)}

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { BOX_INDEXES, type BoxIndex } from '@/lib/rewards/types';
+import type { TextVariant } from '@/theme/typography';
 
 const MAX_BOX_SIZE = 124;
 
 interface BoxRowProps {
   title: string;
+  titleVariant?: TextVariant;
   message: string;
   /** Returns the content of one square cell. */
   renderBox: (boxIndex: BoxIndex) => ReactNode;
@@ -17,10 +19,15 @@ export function formatBoxName(boxIndex: BoxIndex): string {
   return `Box ${boxIndex + 1}`;
 }
 
-export function BoxRow({ title, message, renderBox }: BoxRowProps): ReactNode {
+export function BoxRow({
+  title,
+  titleVariant = 'titleMedium',
+  message,
+  renderBox,
+}: BoxRowProps): ReactNode {
   return (
     <View style={styles.container}>
-      <Text role="heading" variant="figure" isCentered>
+      <Text role="heading" variant={titleVariant} isCentered>
         {title}
       </Text>
       <Text color="onSurfaceVariant" isCentered>

@@ -19,7 +19,7 @@ export function EmptyCollectionCard(): ReactNode {
       <View style={styles.text}>
         <Text variant="bodyStrong">Find your first piece</Text>
         <Text variant="caption" color="onSurfaceVariant">
-          Finish a day’s three challenges to open a box.
+          Finish a day’s challenges to open a box.
         </Text>
       </View>
       <Icon icon={ChevronRight} color="primary" />

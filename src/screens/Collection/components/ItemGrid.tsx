@@ -34,7 +34,8 @@ export function ItemGrid({ ownedItems, initialItemId }: ItemGridProps): ReactNod
   const ownedItemsById = new Map(ownedItems.map((ownedItem) => [ownedItem.itemId, ownedItem]));
   const items = rarityFilter ? listItemDefsByRarity(rarityFilter) : ITEM_DEFS;
   const foundCount = items.filter(({ id }) => ownedItemsById.has(id)).length;
-  const scrollIndex = items.findIndex(({ id }) => id === scrollItemId);
+  // One row stays visible above the item.
+  const scrollIndex = items.findIndex(({ id }) => id === scrollItemId) - columnCount;
 
   function selectFilter(rarity: Rarity | null): void {
     setRarityFilter(rarity);
@@ -61,7 +62,7 @@ export function ItemGrid({ ownedItems, initialItemId }: ItemGridProps): ReactNod
         key={rarityFilter}
         data={items}
         numColumns={columnCount}
-        initialScrollIndex={scrollIndex >= columnCount ? scrollIndex : undefined}
+        initialScrollIndex={scrollIndex > 0 ? scrollIndex : undefined}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <ItemTile item={item} ownedItem={ownedItemsById.get(item.id)} artSize={artSize} />

@@ -79,6 +79,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
+    gap: 2,
     margin: TILE_MARGIN,
     paddingHorizontal: 2,
     paddingVertical: 10,
@@ -88,7 +89,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     overflow: 'hidden',
   },
   ownedTile: { backgroundColor: colors.surface },
-  name: { marginVertical: 'auto', lineHeight: 18 },
+  name: { marginVertical: 'auto', fontSize: 12, lineHeight: 16 },
   badge: {
     position: 'absolute',
     top: 6,

@@ -36,8 +36,8 @@ export function OpeningBox({ reward, artSize, progress }: OpeningBoxProps): Reac
       opacity: interpolate(open.get(), [0.4, 0.7], [1, 0], 'clamp'),
       transform: [
         { translateX: (boxIndex - 1) * entryDistance },
-        { translateY: boxOffset + entryDistance + exitDistance },
-        { scale: 0.55 + 0.35 * entry.get() + 0.1 * shake.get() },
+        { translateY: boxOffset + 1.5 * entryDistance + exitDistance },
+        { scale: 0.48 + 0.42 * entry.get() + 0.1 * shake.get() },
         {
           rotate: `${(amplitude * Math.sin(2 * Math.PI * shakeCount * shake.get())).toFixed(2)}deg`,
         },

@@ -36,7 +36,7 @@ function Rays({ rarity, artSize }: RarityEffectProps): ReactNode {
           <Stop
             offset={0.2}
             stopColor={RARITY_TINTS[rarity]}
-            stopOpacity={0.14 + 0.09 * tierIndex}
+            stopOpacity={0.14 + 0.06 * tierIndex}
           />
           <Stop offset={1} stopColor={RARITY_TINTS[rarity]} stopOpacity={0} />
         </RadialGradient>

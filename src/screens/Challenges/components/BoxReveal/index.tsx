@@ -14,6 +14,7 @@ import { Screen, useBottomInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { formatPickOutcome } from '@/lib/rewards/formatPickOutcome';
 import { RARITY_LABELS } from '@/lib/rewards/rarity';
+import { useListOwnedItemsQuery } from '@/store/endpoints/rewards';
 import { GUTTER, TRANSITION_DURATION_MS } from '@/theme';
 
 import { OpeningBox } from './OpeningBox';
@@ -37,10 +38,16 @@ interface BoxRevealProps {
 export function BoxReveal({ reward, onClose }: BoxRevealProps): ReactNode {
   const { id: itemId, name, rarity } = reward.item;
   const announcement = `${name}, ${RARITY_LABELS[rarity]}. ${formatPickOutcome(reward.ownedCount)}.`;
-  const { elapsedMs, isFinished, skipReveal } = useRevealPlayback(rarity, announcement);
+  const { elapsedMs, isSkippable, isFinished, skipReveal } = useRevealPlayback(
+    rarity,
+    announcement,
+  );
   const progress = useRevealProgress(elapsedMs, rarity);
   const artSize = useShowcaseSize();
   const paddingBottom = useBottomInset() + GUTTER;
+
+  // Loads Item Detail's data in advance, so that it fades in without an empty frame.
+  useListOwnedItemsQuery(undefined);
 
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -75,6 +82,7 @@ export function BoxReveal({ reward, onClose }: BoxRevealProps): ReactNode {
       <Pressable
         role="button"
         aria-label="Skip"
+        disabled={!isSkippable}
         onPress={skipReveal}
         style={StyleSheet.absoluteFill}
       />

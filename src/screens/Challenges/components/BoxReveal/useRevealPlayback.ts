@@ -17,6 +17,7 @@ import { getRevealTimeline, SHAKE_PERIOD_MS } from './timeline';
 interface RevealPlayback {
   /** The position on the `RevealTimeline`. */
   elapsedMs: SharedValue<number>;
+  isSkippable: boolean;
   isFinished: boolean;
   skipReveal: () => void;
 }
@@ -54,9 +55,5 @@ export function useRevealPlayback(rarity: Rarity, announcement: string): RevealP
     return () => timeoutIds.forEach(clearTimeout);
   }, [isFinished, haptics, announcement, startMs, shakeMs, openMs, restMs, endMs]);
 
-  function skipReveal(): void {
-    if (isSkippable) setIsFinished(true);
-  }
-
-  return { elapsedMs, isFinished, skipReveal };
+  return { elapsedMs, isSkippable, isFinished, skipReveal: () => setIsFinished(true) };
 }

@@ -1,8 +1,12 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { ITEM_DEFS } from '@/lib/rewards/catalogue';
+
 const BRAND_DIRECTORY = 'assets/brand';
 const ICON_BACKGROUND = '#F7F2E8';
 const ICON_SIZE = 1024;
+const ITEM_DIRECTORY = 'assets/items';
+const ITEM_SIZE = 720;
 
 /** Renders the SVG at `path` on a transparent square of `size` pixels, inset by `margin`. */
 function renderSvg(path: string, size: number, margin = 0): Sharp {
@@ -29,4 +33,13 @@ async function renderBrandArt(): Promise<void> {
   }
 }
 
-void renderBrandArt();
+async function renderItemArt(): Promise<void> {
+  for (const { art } of ITEM_DEFS) {
+    await renderSvg(`${ITEM_DIRECTORY}/source/${art}.svg`, ITEM_SIZE)
+      // Default chroma subsampling desaturates thin gold lines on a dark glaze.
+      .webp({ quality: 82, smartSubsample: true })
+      .toFile(`${ITEM_DIRECTORY}/${art}.webp`);
+  }
+}
+
+void renderBrandArt().then(renderItemArt);

@@ -59,7 +59,7 @@ export const UNCOMMON_ENTRIES: CatalogueEntry[] = [
     id: 'cake-stand',
     name: 'Cake Stand',
     description:
-      'Iced once, permanently, in raspberry glaze. It makes an occasion of whatever you have finished.',
+      'Its cover was iced once, permanently, in raspberry glaze. It makes an occasion of whatever you have finished.',
   },
   {
     id: 'ring-vase',

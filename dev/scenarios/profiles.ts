@@ -69,7 +69,7 @@ export const THREE_MONTHS_PROFILE: HistoryProfile = {
       weekdays: MONDAY_TO_FRIDAY,
       isGoal: true,
       completionRate: 0.8,
-      recentMissOffsets: [13],
+      recentMissOffsets: [13, 17, 18, 19, 20],
       reflections: THESIS_REFLECTIONS,
     },
     {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, ReactNode, RefAttributes } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyleHook, GUTTER, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
@@ -35,7 +35,9 @@ export function Chip({ label, onPress, dotColor, isSelected }: ChipProps): React
 }
 
 /** Scrolls chips horizontally, extending through the gutters of its padded parent. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+export function ChipRow(
+  props: ComponentProps<typeof ScrollView> & RefAttributes<ScrollView>,
+): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
@@ -44,9 +46,8 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

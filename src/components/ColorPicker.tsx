@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { TASK_COLORS } from '@/lib/tasks/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme';
@@ -9,14 +9,25 @@ import { ChipRow } from './Chip';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** The number of swatches that fit on the narrowest phone. */
+const VISIBLE_SWATCH_COUNT = 6;
+
 interface ColorPickerProps {
   value: string;
   onChange: (color: string) => void;
 }
 
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const selectedIndex = TASK_COLORS.findIndex(({ hex }) => hex === value);
+
+  function scrollToSelection(): void {
+    const x = Math.max(0, selectedIndex - VISIBLE_SWATCH_COUNT + 1) * MIN_TOUCH_SIZE;
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
-    <ChipRow>
+    <ChipRow ref={scrollRef} onContentSizeChange={scrollToSelection}>
       <View role="radiogroup" aria-label="Colour" style={styles.group}>
         {TASK_COLORS.map(({ name, hex }) => (
           <Touchable

@@ -67,7 +67,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     position: 'absolute',
     inset: 3,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: shadows.control,
   },
 }));

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Amphora from 'lucide-react-native/icons/amphora';
@@ -9,7 +10,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, TRANSITION_DURATION_MS } from '@/theme';
+import {
+  applyOpacity,
+  createStyleHook,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  TRANSITION_DURATION_MS,
+  useTheme,
+} from '@/theme';
 
 import { Icon } from './Icon';
 import { PrimaryFill } from './PrimaryFill';
@@ -77,11 +85,17 @@ function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const bottom = useBottomInset();
+  const paddingBottom = useBottomInset();
+  const { backgroundEnd } = useTheme().colors;
   const selectedRouteName = state.routes[state.index]?.name;
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom }]}>
+      <LinearGradient
+        colors={[applyOpacity(backgroundEnd, 0), backgroundEnd]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ routeName, label, icon }) => (
           <Tab
@@ -100,6 +114,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   container: {
     position: 'absolute',
+    bottom: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

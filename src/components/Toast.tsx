@@ -5,6 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS } from '@/theme';
 
+import { useBottomInset } from './Screen';
 import { Text } from './Text';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
@@ -42,7 +43,7 @@ export function useToast(): ToastControls {
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastState | null>(null);
   const [extraOffset, setExtraOffset] = useState(0);
-  const keyboardHeight = useKeyboardHeight();
+  const bottomInset = Math.max(useBottomInset(), useKeyboardHeight());
 
   const [controls] = useState((): ToastControls => {
     function showMessage(message: string, action?: ToastAction): void {
@@ -73,7 +74,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
             action={toast.action}
             duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
             onDismiss={() => setToast(null)}
-            wrapperStyle={{ bottom: BASE_BOTTOM_OFFSET + extraOffset + keyboardHeight }}
+            wrapperStyle={{ paddingBottom: bottomInset + BASE_BOTTOM_OFFSET + extraOffset }}
             style={styles.snackbar}
           >
             <Text variant="bodyMedium" color="inverseOnSurface">

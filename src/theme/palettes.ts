@@ -3,6 +3,8 @@ export const LIGHT_PALETTE = {
   backgroundEnd: '#FCFAF5',
   surface: '#FFFDF9',
   surfaceVariant: '#EEE8DB',
+  /** A surface that lies on `surfaceVariant`. */
+  raisedSurface: '#FFFDF9',
   outlineVariant: '#E8E1D3',
   outline: '#BDB4A2',
   onSurface: '#1F1C17',
@@ -43,6 +45,7 @@ export const DARK_PALETTE: Palette = {
   backgroundEnd: '#100E0B',
   surface: '#221F1A',
   surfaceVariant: '#2E2A23',
+  raisedSurface: '#4A443A',
   outlineVariant: '#332F27',
   outline: '#5F584B',
   onSurface: '#F3EEE4',

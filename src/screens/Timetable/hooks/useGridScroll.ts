@@ -13,12 +13,12 @@ import { useTabBarInset } from '@/components/TabBar';
 import { getMinuteOfDay, MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { useAppSelector, useNow } from '@/store/hooks';
 
-import { HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
+import { GRID_TOP_PADDING, HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
 import type { TimetableDay } from '../types';
 
 const EMPTY_DAY_START_MIN = 8 * MINUTES_PER_HOUR;
-/** The position of a revealed minute, as a fraction of the visible height. */
-const REVEAL_POSITION = 0.35;
+/** The least space above a revealed minute, as a fraction of the visible height. */
+const REVEAL_POSITION = 0.3;
 /** A longer gap between two refreshes means that the app was reopened. */
 const REOPEN_GAP_MS = 15 * 60_000;
 
@@ -47,8 +47,11 @@ export function useGridScroll(day: TimetableDay): GridScroll {
     const wasReopened = Math.abs(now.getTime() - previous.now.getTime()) > REOPEN_GAP_MS;
 
     function scrollToMinute(minute: number, topMargin: number): void {
-      const y = Math.max(0, minute * MINUTE_HEIGHT - topMargin);
-      scrollRef.current?.scrollTo({ y, animated: false });
+      // Starting at a whole hour keeps the top label uncut.
+      const hour = Math.floor(
+        (minute * MINUTE_HEIGHT - topMargin + GRID_TOP_PADDING) / HOUR_HEIGHT,
+      );
+      scrollRef.current?.scrollTo({ y: Math.max(0, hour) * HOUR_HEIGHT, animated: false });
     }
 
     if (revealRequest && revealRequest !== previous.revealRequest) {

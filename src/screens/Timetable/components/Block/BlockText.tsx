@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { Text } from '@/components/Text';
 import { isRunning } from '@/lib/schedule/status';
@@ -30,10 +36,13 @@ export function BlockText({ block, height, hasBadge }: BlockTextProps): ReactNod
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
   const detailProps = { block, color: getTextColor(block), maxFontScale };
-  // A detail that does not fit wraps out of view, so none is shown truncated.
-  const detailRowStyle = [styles.detailRow, { height: DETAIL_LINE_HEIGHT * fontScale }];
   const isRunningTask = isRunning(block, useNow()) && block.kind === 'task';
   const runningDetails = isRunningTask && <RunningDetails {...detailProps} />;
+
+  /** A detail that does not fit wraps out of view, so none is shown truncated. */
+  function getDetailRowStyle(rowCount: number): StyleProp<ViewStyle> {
+    return [styles.detailRow, { maxHeight: rowCount * DETAIL_LINE_HEIGHT * fontScale }];
+  }
 
   const name = (
     <Text
@@ -51,22 +60,25 @@ export function BlockText({ block, height, hasBadge }: BlockTextProps): ReactNod
     return (
       <View style={[styles.singleLine, hasBadge && styles.besideBadge]}>
         {name}
-        <View style={[detailRowStyle, styles.inlineDetails]}>
+        <View style={[getDetailRowStyle(1), styles.inlineDetails]}>
           <StatusDetails {...detailProps}>{runningDetails}</StatusDetails>
         </View>
       </View>
     );
   }
 
+  const runningRowCount = isRunningTask ? Math.min(2, lineCount - 2) : 0;
   return (
     <View style={styles.multiline}>
       <View style={hasBadge && styles.besideBadge}>
         {name}
-        <View style={detailRowStyle}>
-          <StatusDetails {...detailProps}>{lineCount === 2 && runningDetails}</StatusDetails>
+        <View style={getDetailRowStyle(lineCount - 1 - runningRowCount)}>
+          <StatusDetails {...detailProps}>{runningRowCount === 0 && runningDetails}</StatusDetails>
         </View>
       </View>
-      {lineCount > 2 && runningDetails && <View style={detailRowStyle}>{runningDetails}</View>}
+      {runningRowCount > 0 && (
+        <View style={getDetailRowStyle(runningRowCount)}>{runningDetails}</View>
+      )}
     </View>
   );
 }

@@ -64,7 +64,7 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
         </Animated.ScrollView>
       </GestureDetector>
       {day.isLoaded && day.blocks.length === 0 && !day.isDayOff && (
-        <EmptyDayCard isPast={day.isPast} drag={drag} />
+        <EmptyDayCard isPast={day.isPast} drag={drag} visibleHeight={visibleHeight} />
       )}
       <DragFeedback
         drag={drag}

@@ -54,7 +54,10 @@ test('partly complete challenges', async ({ page }) => {
 
 test('boxes', async ({ page }) => {
   const item = getLongestItem('rare');
-  await openApp(page, { scenario: 'challenges-complete', path: '/challenges' });
+  await openApp(page, { scenario: 'challenges-complete' });
+  await captureState(page, 'challenges-chip');
+
+  await getButton(page, /^Challenges, 3 of 3/).tap();
   await captureState(page, 'challenges-complete');
 
   await stubNextDraw(page, item);

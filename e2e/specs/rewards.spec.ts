@@ -75,6 +75,29 @@ test('scrolls Collection to the picked item', async ({ page }) => {
   await expect(getButton(page, `${LAST_ITEM.name}, Legendary, 1 owned`)).toBeInViewport();
 });
 
+test('the chip and a card follow a block that is added from the card', async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T16:00' });
+  await createBlock(page, { startMin: 540, endMin: 960 });
+  await getButton(page, 'Challenges, 0 of 3').tap();
+  const card = page.getByRole('group', { name: 'Fill your day' });
+
+  await card.getByRole('button', { name: 'Add a block' }).tap();
+  await page.getByRole('textbox').fill('Read');
+  await getButton(page, 'Save').tap();
+
+  await expect(card).toContainText('8 of 8 hours planned');
+  await getButton(page, 'Back').tap();
+  await expect(getButton(page, 'Challenges, 1 of 3')).toBeVisible();
+});
+
+test('an unreachable challenge opens tomorrow on the Timetable', async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T08:46', path: '/challenges' });
+
+  await getButton(page, 'Plan tomorrow').tap();
+
+  await expect(page.getByRole('heading', { name: 'Tomorrow', exact: true })).toBeVisible();
+});
+
 test('filters Collection by rarity', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', path: '/collection' });
 

@@ -43,11 +43,11 @@ describe('fill_day', () => {
     });
   });
 
-  it('ends the suggestion at the next block', async () => {
+  it('skips a gap shorter than an hour', async () => {
     await createBlock(services, { startMin: 540, endMin: 555 });
 
     expect(await getStepAt('fill_day', '08:40')).toMatchObject({
-      timeRange: { startMin: 510, endMin: 540 },
+      timeRange: { startMin: 555, endMin: 615 },
     });
   });
 
@@ -73,7 +73,7 @@ describe('early_task', () => {
   it('suggests a block that ends before cutoffMin', async () => {
     expect(await getStepAt('early_task', '07:20')).toEqual({
       type: 'add_block',
-      timeRange: { startMin: 435, endMin: 465 },
+      timeRange: { startMin: 435, endMin: 450 },
       isElapsed: false,
     });
   });
@@ -135,7 +135,10 @@ describe('keep_streak', () => {
   });
 
   it('suggests another block after the check-in window closes', async () => {
-    expect(await getStepAt('keep_streak', '11:01', DATE)).toMatchObject({ type: 'add_block' });
+    expect(await getStepAt('keep_streak', '11:01', DATE)).toMatchObject({
+      type: 'add_block',
+      taskName: 'Study',
+    });
   });
 
   it('returns unreachable after the only task with a streak is deleted', async () => {

@@ -1,54 +1,61 @@
 import range from 'lodash/range';
 
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '@/lib/date/localTime';
+import {
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  type TimeRange,
+} from '@/lib/date/localTime';
 import { floorToSlot, SLOT_MINUTES } from '@/lib/schedule/blockInput';
+import { findFreeRange } from '@/lib/schedule/freeSlots';
 import { doRangesOverlap } from '@/lib/schedule/overlap';
-import { canCheckIn, getCheckInWindowState, hasEnded, hasStarted } from '@/lib/schedule/status';
+import { canCheckIn, getCheckInWindowState, hasStarted } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 
 import type { ChallengeDay } from './challengeDay';
 import type { DailyChallenge } from './types';
 
-const MAX_SUGGESTED_MINUTES = MINUTES_PER_HOUR;
-
 export type NextStep =
   | { type: 'check_in' | 'wait_for_start'; block: ScheduledBlock }
-  | { type: 'add_block'; timeRange: TimeRange; isElapsed: boolean }
+  | { type: 'add_block'; timeRange: TimeRange; isElapsed: boolean; taskName?: string }
   /** Every slot that would count has a block, and some of those blocks can be changed. */
   | { type: 'reschedule' }
   | { type: 'unreachable' };
-
-type Slot = Pick<ScheduledBlock, 'date' | 'startMin' | 'endMin'>;
 
 /** Returns the highest `endMin` of a block that counts for `challenge`. */
 export function getLatestEndMin({ cutoffMin }: DailyChallenge): number {
   return cutoffMin === null ? MINUTES_PER_DAY : floorToSlot(cutoffMin - 1);
 }
 
-function listSlots(challenge: DailyChallenge): Slot[] {
+function listSlots(challenge: DailyChallenge): TimeRange[] {
   return range(0, getLatestEndMin(challenge), SLOT_MINUTES).map((startMin) => ({
-    date: challenge.date,
     startMin,
     endMin: startMin + SLOT_MINUTES,
   }));
 }
 
-function excludeOccupiedSlots(slots: Slot[], blocks: ScheduledBlock[]): Slot[] {
+function excludeOccupiedSlots(slots: TimeRange[], blocks: ScheduledBlock[]): TimeRange[] {
   return slots.filter((slot) => !blocks.some((block) => doRangesOverlap(block, slot)));
 }
 
-/** Suggests the next free time among `slots`, or the latest free slot when all have ended. */
-function suggestBlock(slots: Slot[], blocks: ScheduledBlock[], now: Date): NextStep {
-  const freeSlots = excludeOccupiedSlots(slots, blocks);
-  const firstSlot = freeSlots.find((slot) => !hasEnded(slot, now)) ?? freeSlots.at(-1);
-  if (!firstSlot) return { type: 'reschedule' };
+/** Suggests the next free time that counts for `challenge`, else the latest free one of `slots`. */
+function suggestBlock(
+  challenge: DailyChallenge,
+  { blocks, qualifyingStreaks }: ChallengeDay,
+  slots: TimeRange[],
+  now: Date,
+): NextStep {
+  const startMin = floorToSlot(getMinuteOfDay(now));
+  const lateRange = { startMin: getLatestEndMin(challenge), endMin: MINUTES_PER_DAY };
+  const unavailableRanges = [...blocks, lateRange];
+  const timeRange =
+    findFreeRange(unavailableRanges, startMin, MINUTES_PER_HOUR) ??
+    findFreeRange(unavailableRanges, startMin, SLOT_MINUTES) ??
+    excludeOccupiedSlots(slots, blocks).at(-1);
+  if (!timeRange) return { type: 'reschedule' };
 
-  const timeRange = { startMin: firstSlot.startMin, endMin: firstSlot.endMin };
-  const maxEndMin = firstSlot.startMin + MAX_SUGGESTED_MINUTES;
-  for (const { startMin, endMin } of freeSlots) {
-    if (startMin === timeRange.endMin && endMin <= maxEndMin) timeRange.endMin = endMin;
-  }
-  return { type: 'add_block', timeRange, isElapsed: hasEnded(firstSlot, now) };
+  const taskName = challenge.type === 'keep_streak' ? qualifyingStreaks[0]?.taskName : undefined;
+  return { type: 'add_block', timeRange, isElapsed: timeRange.endMin <= startMin, taskName };
 }
 
 /** Returns the blocks without a check-in whose check-in would count for `challenge`. */
@@ -73,11 +80,13 @@ function getCheckInStep(challenge: DailyChallenge, day: ChallengeDay, now: Date)
 
   // A block can be added at a time that has passed, so a slot is usable until its window closes.
   const usableSlots = excludeOccupiedSlots(
-    listSlots(challenge).filter((slot) => getCheckInWindowState(slot, now) !== 'closed'),
+    listSlots(challenge).filter(
+      (slot) => getCheckInWindowState({ ...slot, date: challenge.date }, now) !== 'closed',
+    ),
     day.blocks.filter((block) => block.status === 'done'),
   );
   if (usableSlots.length < remainingCount) return { type: 'unreachable' };
-  return suggestBlock(usableSlots, day.blocks, now);
+  return suggestBlock(challenge, day, usableSlots, now);
 }
 
 /** Returns what advances `challenge` at `now`, or null when it is complete. */
@@ -90,6 +99,6 @@ export function getNextStep(
   const isStreakMissing = challenge.type === 'keep_streak' && day.qualifyingStreaks.length === 0;
   if (day.isDayOff || isStreakMissing) return { type: 'unreachable' };
   return challenge.type === 'fill_day'
-    ? suggestBlock(listSlots(challenge), day.blocks, now)
+    ? suggestBlock(challenge, day, listSlots(challenge), now)
     : getCheckInStep(challenge, day, now);
 }

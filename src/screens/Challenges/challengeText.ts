@@ -60,15 +60,16 @@ export function formatChallengeProgress(context: ChallengeTextContext): string {
   }
 }
 
-function formatAddBlockStep({ challenge, day }: ChallengeTextContext, isElapsed: boolean): string {
-  const [streak] = day.qualifyingStreaks;
-  if (challenge.type === 'fill_day') {
-    const duration = formatDuration(challenge.target - challenge.progress);
-    return challenge.progress === 0 ? 'Plan your first task.' : `Plan ${duration} more.`;
+function formatAddBlockStep(
+  { type, progress, target }: DailyChallenge,
+  { isElapsed, taskName }: Extract<NextStep, { type: 'add_block' }>,
+): string {
+  if (type === 'fill_day') {
+    return progress === 0
+      ? 'Plan today’s first task.'
+      : `Plan ${formatDuration(target - progress)} more.`;
   }
-  if (challenge.type === 'keep_streak' && streak) {
-    return `Plan “${streak.taskName}”, then check in.`;
-  }
+  if (taskName !== undefined) return `Plan “${taskName}”, then check in.`;
   return isElapsed ? 'Already did one? Add it and check in now.' : 'Plan a task, then check in.';
 }
 
@@ -86,7 +87,7 @@ export function formatNextStep(context: ChallengeTextContext, step: NextStep): s
     case 'wait_for_start':
       return `Check in to “${step.block.taskName}” at ${formatTime(step.block.startMin, context.clockFormat)}.`;
     case 'add_block':
-      return formatAddBlockStep(context, step.isElapsed);
+      return formatAddBlockStep(context.challenge, step);
     case 'reschedule':
       return 'Move or shorten a block to make room.';
     case 'unreachable':

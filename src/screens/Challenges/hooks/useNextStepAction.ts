@@ -26,7 +26,10 @@ export function useNextStepAction(step: NextStep, date: LocalDate): ButtonProps 
       return {
         label: 'Add a block',
         onPress: () =>
-          router.navigate({ pathname: '/block-editor', params: { date, ...step.timeRange } }),
+          router.navigate({
+            pathname: '/block-editor',
+            params: { date, taskName: step.taskName, ...step.timeRange },
+          }),
       };
     case 'wait_for_start':
     case 'reschedule':

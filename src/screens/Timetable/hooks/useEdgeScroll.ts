@@ -6,7 +6,7 @@ import type { GridScroll } from './useGridScroll';
 const EDGE_ZONE_HEIGHT = 40;
 const MAX_POINTS_PER_MS = 0.5;
 
-export type ScrollState = Omit<GridScroll, 'handleLayout'>;
+export type ScrollState = Pick<GridScroll, 'scrollRef' | 'scrollOffset' | 'visibleHeight'>;
 
 /** Scrolls the grid while `pointer` is near an edge that it has moved towards. */
 export function useEdgeScroll(

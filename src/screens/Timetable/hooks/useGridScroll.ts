@@ -4,9 +4,11 @@ import type { LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from 'react-native-reanimated';
 
 import { useTabBarInset } from '@/components/TabBar';
@@ -27,13 +29,15 @@ export interface GridScroll {
   scrollOffset: SharedValue<number>;
   /** The height of the viewport above the tab bar. */
   visibleHeight: number;
+  handleScroll: ScrollHandlerProcessed;
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** Opens today at the now-line and another day at its first block, and reveals a new block. */
 export function useGridScroll(day: TimetableDay): GridScroll {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const tabBarInset = useTabBarInset();
   const [visibleHeight, setVisibleHeight] = useState(0);
   const now = useNow();
@@ -74,5 +78,5 @@ export function useGridScroll(day: TimetableDay): GridScroll {
     if (nativeEvent.layout.height > 0) setVisibleHeight(nativeEvent.layout.height - tabBarInset);
   }
 
-  return { scrollRef, scrollOffset, visibleHeight, handleLayout };
+  return { scrollRef, scrollOffset, visibleHeight, handleScroll, handleLayout };
 }

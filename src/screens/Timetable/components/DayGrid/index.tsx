@@ -21,7 +21,7 @@ import { HourLines } from './HourLines';
 import { NowLine } from './NowLine';
 
 export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
-  const { scrollRef, scrollOffset, visibleHeight, handleLayout } = useGridScroll(day);
+  const { scrollRef, scrollOffset, visibleHeight, handleScroll, handleLayout } = useGridScroll(day);
   const drag = useBlockDrag(scrollRef, scrollOffset);
   const createGesture = useCreateGesture(day, drag);
   const [scrollGesture] = useState(() => Gesture.Native());
@@ -35,6 +35,7 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
         <Animated.ScrollView
           ref={scrollRef}
           tabIndex={0}
+          onScroll={handleScroll}
           scrollEventThrottle={16}
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{ paddingTop: GRID_TOP_PADDING, paddingBottom }}

@@ -7,17 +7,19 @@ import type { Services } from '@/services';
 export interface SetGoalPinnedRequest {
   taskId: string;
   isGoal: boolean;
+  /** Defaults to now. Undo passes the earlier value, which restores the goal's list position. */
+  pinnedAt?: string;
 }
 
 export function setGoalPinned(
   services: Services,
-  { taskId, isGoal }: SetGoalPinnedRequest,
+  { taskId, isGoal, pinnedAt }: SetGoalPinnedRequest,
 ): Promise<Task> {
   return services.database.runTransaction(async (executor) => {
     const task = await findTask(executor, taskId);
     if (!task) throw new AppError({ code: 'task_not_found' }, `task ${taskId} does not exist`);
 
-    const goalPinnedAt = isGoal ? services.clock.getNow().toISOString() : null;
+    const goalPinnedAt = isGoal ? (pinnedAt ?? services.clock.getNow().toISOString()) : null;
     const updatedTask = { ...task, isGoal, goalPinnedAt };
     await upsertRows(executor, 'Task', [updatedTask]);
     return updatedTask;

@@ -1,3 +1,5 @@
+import type { LocalDate } from '@/lib/date/localDate';
+
 import type { StreakDay } from './types';
 
 /**
@@ -11,4 +13,10 @@ export function resolveMendedDays(days: readonly StreakDay[]): StreakDay[] {
     const isMended = isSingleMiss && days[index + 1]?.state === 'done';
     return { ...day, state: isMended ? 'mended' : 'missed' };
   });
+}
+
+/** Returns the date of the last of `days` when a check-in on the next scheduled day mends it. */
+export function getMendableDate(days: readonly StreakDay[]): LocalDate | undefined {
+  const lastDay = days.at(-1);
+  return lastDay?.state === 'missed' && days.at(-2)?.state !== 'missed' ? lastDay.date : undefined;
 }

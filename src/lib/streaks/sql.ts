@@ -81,3 +81,36 @@ export async function getStreakLength(
   );
   return row?.streakLength ?? 0;
 }
+
+/** Returns the longest run of done or mended days: the largest row count between two missed days. */
+export async function getBestStreakLength(executor: SqlExecutor, taskId: string): Promise<number> {
+  const [row] = await executor.getRows<{ streakLength: number }>(
+    `SELECT max((
+       SELECT count(*) FROM StreakDay
+       WHERE taskId = ?1 AND date > Boundary.date AND date < ifnull((
+         SELECT min(date) FROM StreakDay
+         WHERE taskId = ?1 AND state = 'missed' AND date > Boundary.date), '9999-12-31')
+     )) AS streakLength
+     FROM (
+       SELECT '' AS date
+       UNION ALL SELECT date FROM StreakDay WHERE taskId = ?1 AND state = 'missed'
+     ) AS Boundary`,
+    [taskId],
+  );
+  return row?.streakLength ?? 0;
+}
+
+export const STREAK_DAY_PAGE_SIZE = 20;
+
+/** Returns up to `STREAK_DAY_PAGE_SIZE` days on or before `throughDate`, newest first. */
+export function listStreakDayPage(
+  executor: SqlExecutor,
+  taskId: string,
+  throughDate: LocalDate,
+): Promise<StreakDay[]> {
+  return executor.getRows<StreakDay>(
+    `SELECT * FROM StreakDay WHERE taskId = ? AND date <= ?
+     ORDER BY date DESC LIMIT ${STREAK_DAY_PAGE_SIZE}`,
+    [taskId, throughDate],
+  );
+}

@@ -10,3 +10,14 @@ export interface StreakDay {
 }
 
 export type TaskDate = Pick<StreakDay, 'taskId' | 'date'>;
+
+/** A task with its current streak. */
+export interface TaskStreak {
+  taskId: string;
+  taskName: string;
+  color: string;
+  goalPinnedAt: string | null;
+  streakLength: number;
+  /** The latest streak days, oldest first. */
+  recentDays: StreakDay[];
+}

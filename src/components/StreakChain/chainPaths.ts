@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import type { StreakState } from '@/lib/streaks/types';
 
 /** `pending` is a scheduled day without an outcome; `empty` pads a short chain. */
@@ -12,7 +14,7 @@ const SHAPES = {
   shade: 'm9.9-9.9a14 14 0 0 1-19.8 19.8a14.6 14.6 0 0 0 19.8-19.8z',
   highlight: 'm-9.4-3.2a10 10 0 0 1 6.6-6.4',
   cracks:
-    'm-3.4-13.2l2 5.4-2 5 4.4 3.4 5.6-1.8 6.6 2.4m-12.2-.6l-1.4 5.8 3 7m-6-16.2l-4.8 2.6-5.2.6',
+    'm-5.4-12.2l2.8 4.4-.6 3.6 3.4 4-3.4 3.4-1 4-3 3.8m7.4-11.2l4.4 1.2 3.6-1.6 5 1.8m-8.6-.2l1.2 4.4 2.6 2',
   outline: 'm-13 0a13 13 0 1 0 26 0a13 13 0 1 0-26 0z',
   minus: 'm-4 0h8',
   dot: 'm-2.5 0a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0z',
@@ -49,4 +51,9 @@ export function createLinkPath(
       getLinkState([state, states[index + 1]]) === linkState ? `M${index * pitch} 0h${pitch}` : '',
     )
     .join('');
+}
+
+/** Appends `empty` to `states` until it has `minLength` elements. */
+export function padStates(states: readonly BeadState[], minLength: number): BeadState[] {
+  return times(Math.max(states.length, minLength), (index) => states[index] ?? 'empty');
 }

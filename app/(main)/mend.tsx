@@ -1,0 +1,1 @@
+export { MendScreen as default } from '@/screens/Mend';

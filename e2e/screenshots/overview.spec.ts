@@ -1,6 +1,6 @@
 import { captureState } from '../support/captureState';
 import { createBlock, createCheckIn, setClockTime, updateSettings } from '../support/devControls';
-import { getButton, openApp, test } from '../support/fixtures';
+import { expect, getButton, openApp, test } from '../support/fixtures';
 
 const LONG_TASK_NAME = 'Write the literature review, chapter two';
 const LONG_REFLECTION = 'Moved the oldest studies to the front. '.repeat(8).slice(0, 280);
@@ -51,6 +51,7 @@ test('overview and journal with three months', async ({ page }) => {
 test('overview with five years', async ({ page }) => {
   await openApp(page, { scenario: 'five-years', path: '/overview' });
   await page.getByRole('radio', { name: 'All time' }).tap();
+  await expect(page.getByText(/^\d+,\d+ check-ins$/)).toBeVisible();
   await captureState(page, 'overview-five-years');
 
   await page.getByRole('heading', { name: 'Top streaks' }).hover();

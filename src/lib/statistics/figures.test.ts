@@ -25,20 +25,23 @@ it.each([
 
 describe('getDailyAverageMinutes', () => {
   it('divides by every day of a window that starts after the first check-in', () => {
-    const statistics = { totalMinutes: 420, firstCheckInDate: '2026-05-01' };
+    const range = getWindowRange(7, TODAY);
+    const statistics = { range, totalMinutes: 420, firstCheckInDate: '2026-05-01' };
 
-    expect(getDailyAverageMinutes(statistics, getWindowRange(7, TODAY), TODAY)).toBe(60);
+    expect(getDailyAverageMinutes(statistics, TODAY)).toBe(60);
   });
 
   it('excludes the days before the first check-in and after today', () => {
-    const statistics = { totalMinutes: 420, firstCheckInDate: '2027-02-09' };
+    const range = getWindowRange('all', TODAY);
+    const statistics = { range, totalMinutes: 420, firstCheckInDate: '2027-02-09' };
 
-    expect(getDailyAverageMinutes(statistics, getWindowRange('all', TODAY), TODAY)).toBe(210);
+    expect(getDailyAverageMinutes(statistics, TODAY)).toBe(210);
   });
 
   it('divides by one day when the first check-in is after today', () => {
-    const statistics = { totalMinutes: 60, firstCheckInDate: '2027-02-11' };
+    const range = getWindowRange('all', TODAY);
+    const statistics = { range, totalMinutes: 60, firstCheckInDate: '2027-02-11' };
 
-    expect(getDailyAverageMinutes(statistics, getWindowRange('all', TODAY), TODAY)).toBe(60);
+    expect(getDailyAverageMinutes(statistics, TODAY)).toBe(60);
   });
 });

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { countDays, type DateRange, type LocalDate } from '@/lib/date/localDate';
+import { countDays, type LocalDate } from '@/lib/date/localDate';
 import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
 
 import type { WindowStatistics } from './types';
@@ -22,8 +22,7 @@ export function formatTotalHours(totalMinutes: number): string {
 
 /** Averages over the days of `range` from the first check-in through `today`. */
 export function getDailyAverageMinutes(
-  { totalMinutes, firstCheckInDate }: Pick<WindowStatistics, 'totalMinutes' | 'firstCheckInDate'>,
-  range: DateRange,
+  { range, totalMinutes, firstCheckInDate }: Pick<WindowStatistics, 'range' | 'totalMinutes' | 'firstCheckInDate'>,
   today: LocalDate,
 ): number {
   if (firstCheckInDate === null) return 0;

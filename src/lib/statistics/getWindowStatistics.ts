@@ -22,6 +22,7 @@ export async function getWindowStatistics(
   const totalsByHour = keyBy(hourTotals, 'hour');
 
   return {
+    range,
     doneCount: sumBy(hourTotals, 'checkInCount'),
     missedCount: await countMissedOccurrences(executor, range),
     totalMinutes: sumBy(hourTotals, 'minutes'),

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/lib/date/localDate';
+import type { DateRange, LocalDate } from '@/lib/date/localDate';
 
 /** The check-ins whose block starts in `hour` (0 to 23). */
 export interface HourTotal {
@@ -16,6 +16,7 @@ export interface TopStreak {
 }
 
 export interface WindowStatistics {
+  range: DateRange;
   /** Done task occurrences, deleted ones included. Each has exactly one check-in. */
   doneCount: number;
   missedCount: number;

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { PhotoFan } from '@/components/PhotoFan';
@@ -22,11 +23,11 @@ function JournalContent(): ReactNode {
   if (!firstPage) return <QueryFallback query={unfilteredQuery} />;
   if (firstPage.length === 0) {
     return (
-      <EmptyState
+      <ScrollView contentContainerStyle={styles.emptyContent}><EmptyState
         illustration={<PhotoFan />}
         title="Your journal starts with a check-in"
         message="Check in when a block starts. Each photo and reflection is kept here to read again."
-      />
+      /></ScrollView>
     );
   }
   return (
@@ -45,3 +46,5 @@ export function JournalScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

@@ -56,7 +56,7 @@ export function OverviewScreen(): ReactNode {
           <View style={styles.header}>
             <WindowSelector value={statisticsWindow} onChange={setStatisticsWindow} />
             {statistics ? (
-              <WindowSummary statistics={statistics} range={range} />
+              <WindowSummary statistics={statistics} />
             ) : (
               <QueryFallback query={failedQuery ?? statisticsQuery} />
             )}

@@ -1,9 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import type { CheckInFilter } from '@/lib/checkIns/sql';
 import { useListTasksQuery } from '@/store/endpoints/tasks';
@@ -16,20 +18,20 @@ interface JournalFiltersProps {
 
 export function JournalFilters({ filter, onChange }: JournalFiltersProps): ReactNode {
   const { data: tasks = [] } = useListTasksQuery('task');
+  const { searchText = '' } = filter;
 
   return (
     <View style={styles.container}>
-      <TextField
+      <View style={styles.searchRow}><View style={styles.searchField}><TextField
         label="Search reflections and tasks"
         placeholder="Search reflections and tasks"
         leading={<Icon icon={Search} color="onSurfaceVariant" />}
-        value={filter.searchText ?? ''}
-        onChangeText={(searchText) => onChange({ ...filter, searchText })}
+        value={searchText}
+        onChangeText={(text) => onChange({ ...filter, searchText: text })}
         autoCapitalize="none"
         autoCorrect={false}
-        clearButtonMode="always"
         enterKeyHint="search"
-      />
+      /></View>{searchText !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChange({ ...filter, searchText: '' })} />}</View>
       <View role="radiogroup" aria-label="Task">
         <ChipRow>
           <Chip
@@ -54,4 +56,6 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps): React
 
 const styles = StyleSheet.create({
   container: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 6 },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  searchField: { flex: 1 },
 });

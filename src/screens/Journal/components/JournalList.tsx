@@ -9,6 +9,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { useBottomInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
+import { getSearchExcerpt } from '@/lib/checkIns/searchExcerpt';
 import type { CheckInFilter } from '@/lib/checkIns/sql';
 import type { CheckInWithTask } from '@/lib/checkIns/types';
 import { formatDate } from '@/lib/date/format';
@@ -37,6 +38,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
   function renderRow({ item, index }: ListRenderItemInfo<CheckInWithTask>): ReactElement {
     const previousDate = checkIns[index - 1]?.date;
     const startsMonth = !previousDate || getMonthStart(previousDate) !== getMonthStart(item.date);
+    const reflection = getSearchExcerpt(item.reflection, filter.searchText ?? '');
     return (
       <View style={styles.row}>
         {startsMonth && (
@@ -44,7 +46,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
             {formatDate(item.date, 'monthAndYear')}
           </Text>
         )}
-        <CheckInRow checkIn={item} showsTaskName />
+        <CheckInRow checkIn={{ ...item, reflection }} showsTaskName />
       </View>
     );
   }
@@ -59,7 +61,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
         <EmptyState
           icon={SearchX}
           title="No matching check-ins"
-          message="Try a shorter search or another task."
+          message="Try fewer words or another task."
           action={{ label: 'Show all check-ins', variant: 'secondary', onPress: onClearFilter }}
         />
       }

@@ -1,7 +1,7 @@
 import bowlImage from '@assets/brand/bowl.webp';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Glow } from '@/components/Glow';
 import { type BeadState, StreakChain } from '@/components/StreakChain';
@@ -15,13 +15,12 @@ export function MendIllustration(): ReactNode {
   const { colors } = useTheme();
   return (
     <>
-      <View style={styles.bowl}>
-        <Glow color={colors.gold} size={380} opacity={0.55} />
-        <Image source={bowlImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-      </View>
+      <Glow color={colors.gold} size={360} opacity={0.6} />
+      <Image source={bowlImage} accessibilityLabel="" style={styles.bowl} />
       <StreakChain states={BEAD_STATES} color={TASK_COLORS[0].hex} beadSize={29} gap={9} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ bowl: { width: 280, height: 280, marginVertical: -14 } });
+// The margins remove the image's transparent border.
+const styles = StyleSheet.create({ bowl: { width: 300, height: 300, marginTop: -32, marginBottom: -8 } });

@@ -21,7 +21,7 @@ export function EmptyWindow({ hasHistory }: { hasHistory: boolean }): ReactNode 
       title="No check-ins in this window"
       message={
         hasHistory
-          ? 'Your check-ins are on other days. Choose a longer window to see them.'
+          ? 'Your check-ins are on other days. Try a longer window.'
           : 'Check in when a block starts, and your hours, streaks and photos gather here.'
       }
       action={hasHistory ? undefined : { label: 'Plan today', onPress: openToday }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { formatDuration, formatTime, formatTimeRange } from '@/lib/date/format';
 import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { useSetting } from '@/store/hooks';
-import { useTheme } from '@/theme';
+import { createStyleHook, useTheme } from '@/theme';
 
 const AXIS_HOURS = [0, 6, 12, 18];
 
@@ -36,12 +36,14 @@ function buildBarPath(hour: number, height: number): string {
 
 /** One bar for each hour of the day. At least one of `minutesByHour` must be positive. */
 export function HourChart({ minutesByHour }: { minutesByHour: number[] }): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
   const clockFormat = useSetting('clockFormat');
   const peakMinutes = Math.max(...minutesByHour);
   const peakHour = minutesByHour.indexOf(peakMinutes);
   const startMin = peakHour * MINUTES_PER_HOUR;
   const endMin = startMin + MINUTES_PER_HOUR;
+  const spokenPeakRange = `${formatTime(startMin, clockFormat)} to ${formatTime(endMin, clockFormat)}`;
 
   const emptyBarPaths = minutesByHour.map((minutes, hour) =>
     minutes === 0 ? buildBarPath(hour, EMPTY_BAR_HEIGHT) : '',
@@ -55,7 +57,7 @@ export function HourChart({ minutesByHour }: { minutesByHour: number[] }): React
     <Card
       accessible
       role="img"
-      aria-label={`Most productive from ${formatTime(startMin, clockFormat)} to ${formatTime(endMin, clockFormat)}, with ${formatDuration(peakMinutes)} checked in.`}
+      aria-label={`Most productive from ${spokenPeakRange}, with ${formatDuration(peakMinutes)} checked in.`}
       style={styles.card}
     >
       <View style={styles.header}>
@@ -76,22 +78,14 @@ export function HourChart({ minutesByHour }: { minutesByHour: number[] }): React
       </Svg>
       <View style={styles.axis}>
         {AXIS_HOURS.map((hour) => (
-          <Text
-            key={hour}
-            variant="small"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.2}
-            style={styles.axisLabel}
-          >
-            {formatTime(hour * MINUTES_PER_HOUR, clockFormat)}
-          </Text>
+          <View key={hour} style={styles.axisSegment}><Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>{formatTime(hour * MINUTES_PER_HOUR, clockFormat)}</Text></View>
         ))}
       </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   card: { gap: 6, paddingVertical: 14 },
   header: {
     flexDirection: 'row',
@@ -102,5 +96,6 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   axis: { flexDirection: 'row' },
-  axisLabel: { flex: 1, paddingLeft: 1 },
-});
+  // The border is the tick that marks the start of the labelled hour.
+  axisSegment: { flex: 1, paddingLeft: 3, borderLeftWidth: 1, borderColor: colors.outline },
+}));

@@ -18,9 +18,9 @@ export function TopStreaks({ streaks }: { streaks: TopStreak[] }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="label" color="onSurfaceVariant">
+      <View style={styles.header}><Text role="heading" variant="label" color="onSurfaceVariant">
         Top streaks
-      </Text>
+      </Text><Text aria-hidden variant="small" color="onSurfaceVariant">Days</Text></View>
       {streaks.map(({ taskId, taskName, color, streakLength }) => (
         <View
           key={taskId}
@@ -29,7 +29,7 @@ export function TopStreaks({ streaks }: { streaks: TopStreak[] }): ReactNode {
           aria-label={`${taskName}, longest streak ${formatCount(streakLength, 'day')}`}
           style={styles.row}
         >
-          <Text numberOfLines={2} style={styles.name}>
+          <Text style={styles.name}>
             {taskName}
           </Text>
           <View style={styles.track}>
@@ -51,6 +51,7 @@ export function TopStreaks({ streaks }: { streaks: TopStreak[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { width: '42%', lineHeight: 20 },
   track: { flex: 1 },

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/lib/date/format';
-import type { DateRange } from '@/lib/date/localDate';
 import {
   formatCompletionRate,
   formatTotalHours,
@@ -18,16 +17,11 @@ import { FigureCard } from './FigureCard';
 import { HourChart } from './HourChart';
 import { TopStreaks } from './TopStreaks';
 
-interface WindowSummaryProps {
-  statistics: WindowStatistics;
-  range: DateRange;
-}
-
 /** Everything between the window selector and the mosaic's first tile. */
-export function WindowSummary({ statistics, range }: WindowSummaryProps): ReactNode {
+export function WindowSummary({ statistics }: { statistics: WindowStatistics }): ReactNode {
   const { doneCount, missedCount } = statistics;
   const blockCount = doneCount + missedCount;
-  const averageMinutes = getDailyAverageMinutes(statistics, range, useToday());
+  const averageMinutes = getDailyAverageMinutes(statistics, useToday());
 
   return (
     <>

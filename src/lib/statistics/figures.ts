@@ -22,7 +22,11 @@ export function formatTotalHours(totalMinutes: number): string {
 
 /** Averages over the days of `range` from the first check-in through `today`. */
 export function getDailyAverageMinutes(
-  { range, totalMinutes, firstCheckInDate }: Pick<WindowStatistics, 'range' | 'totalMinutes' | 'firstCheckInDate'>,
+  {
+    range,
+    totalMinutes,
+    firstCheckInDate,
+  }: Pick<WindowStatistics, 'range' | 'totalMinutes' | 'firstCheckInDate'>,
   today: LocalDate,
 ): number {
   if (firstCheckInDate === null) return 0;

@@ -41,6 +41,7 @@ export async function findFirstCheckInDate(executor: SqlExecutor): Promise<Local
  */
 export function listTopStreaks(executor: SqlExecutor, range: DateRange): Promise<TopStreak[]> {
   // CROSS JOIN keeps Task as the outer loop, so each task's missed days are one index range.
+  // MATERIALIZED counts each run once, instead of once for each use of streakLength.
   return executor.getRows<TopStreak>(
     `WITH Boundary AS (
        SELECT id AS taskId, ?1 AS date FROM Task
@@ -51,13 +52,15 @@ export function listTopStreaks(executor: SqlExecutor, range: DateRange): Promise
        SELECT taskId, date AS lowerBound,
          lead(date, 1, ?2) OVER (PARTITION BY taskId ORDER BY date) AS upperBound
        FROM Boundary
+     ), LongestRun AS MATERIALIZED (
+       SELECT taskId, max((
+         SELECT count(*) FROM StreakDay
+         WHERE taskId = Run.taskId AND date > lowerBound AND date < upperBound
+       )) AS streakLength
+       FROM Run GROUP BY taskId
      )
-     SELECT taskId, name AS taskName, color, max((
-       SELECT count(*) FROM StreakDay
-       WHERE taskId = Run.taskId AND date > lowerBound AND date < upperBound
-     )) AS streakLength
-     FROM Run CROSS JOIN Task ON Task.id = taskId
-     GROUP BY taskId HAVING streakLength > 0
+     SELECT taskId, name AS taskName, color, streakLength
+     FROM LongestRun JOIN Task ON Task.id = taskId WHERE streakLength > 0
      ORDER BY streakLength DESC, nameKey LIMIT ${TOP_STREAK_COUNT}`,
     [addDays(range.startDate, -1), addDays(range.endDate, 1)],
   );

@@ -23,11 +23,13 @@ function JournalContent(): ReactNode {
   if (!firstPage) return <QueryFallback query={unfilteredQuery} />;
   if (firstPage.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}><EmptyState
-        illustration={<PhotoFan />}
-        title="Your journal starts with a check-in"
-        message="Check in when a block starts. Each photo and reflection is kept here to read again."
-      /></ScrollView>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          illustration={<PhotoFan />}
+          title="Your journal starts with a check-in"
+          message="Check in when a block starts. Each photo and reflection is kept here to read again."
+        />
+      </ScrollView>
     );
   }
   return (

@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useIsFocused } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { useTabBarInset } from '@/components/TabBar';
@@ -15,6 +13,7 @@ import { useGetWindowStatisticsQuery } from '@/store/endpoints/statistics';
 import { useToday } from '@/store/hooks';
 import { GUTTER } from '@/theme';
 
+import { JournalButton } from './components/JournalButton';
 import { MOSAIC_COLUMN_COUNT, MosaicTile, TILE_PADDING } from './components/MosaicTile';
 import { WindowSelector } from './components/WindowSelector';
 import { WindowSummary } from './components/WindowSummary';
@@ -37,18 +36,12 @@ export function OverviewScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Overview">
-        <Button
-          label="Journal"
-          icon={BookOpen}
-          variant="secondary"
-          isCompact
-          onPress={() => router.navigate('/journal')}
-        />
+        <JournalButton />
       </TabHeader>
       <FlashList
         data={checkIns}
         numColumns={MOSAIC_COLUMN_COUNT}
-        keyExtractor={(checkIn) => checkIn.id}
+        // No keyExtractor: with one, FlashList 2.0.2 can throw when `data` shrinks after scrolling.
         renderItem={({ item, index }) => (
           <MosaicTile checkIn={item} index={index} tileCount={statistics?.doneCount ?? 0} />
         )}

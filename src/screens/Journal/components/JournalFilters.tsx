@@ -22,16 +22,27 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps): React
 
   return (
     <View style={styles.container}>
-      <View style={styles.searchRow}><View style={styles.searchField}><TextField
-        label="Search reflections and tasks"
-        placeholder="Search reflections and tasks"
-        leading={<Icon icon={Search} color="onSurfaceVariant" />}
-        value={searchText}
-        onChangeText={(text) => onChange({ ...filter, searchText: text })}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-      /></View>{searchText !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChange({ ...filter, searchText: '' })} />}</View>
+      <View style={styles.searchRow}>
+        <View style={styles.searchField}>
+          <TextField
+            label="Search reflections and tasks"
+            placeholder="Search reflections and tasks"
+            leading={<Icon icon={Search} color="onSurfaceVariant" />}
+            value={searchText}
+            onChangeText={(text) => onChange({ ...filter, searchText: text })}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        </View>
+        {searchText !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear search"
+            onPress={() => onChange({ ...filter, searchText: '' })}
+          />
+        )}
+      </View>
       <View role="radiogroup" aria-label="Task">
         <ChipRow>
           <Chip

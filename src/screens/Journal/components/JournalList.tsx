@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CheckInRow } from '@/components/CheckInRow';
 import { EmptyState } from '@/components/EmptyState';
@@ -55,7 +55,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
     <FlashList
       ref={listRef}
       data={checkIns}
-      keyExtractor={(checkIn) => checkIn.id}
+      // Rows are keyed by index: with ids, FlashList 2.0.2 can throw when a search shortens `data`.
       renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState
@@ -70,7 +70,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
       }}
       // A new filter starts at its newest row, instead of following a row of the previous one.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />

@@ -23,4 +23,6 @@ export function MendIllustration(): ReactNode {
 }
 
 // The margins remove the image's transparent border.
-const styles = StyleSheet.create({ bowl: { width: 300, height: 300, marginTop: -32, marginBottom: -8 } });
+const styles = StyleSheet.create({
+  bowl: { width: 300, height: 300, marginTop: -32, marginBottom: -8 },
+});

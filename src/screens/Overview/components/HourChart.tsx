@@ -78,7 +78,11 @@ export function HourChart({ minutesByHour }: { minutesByHour: number[] }): React
       </Svg>
       <View style={styles.axis}>
         {AXIS_HOURS.map((hour) => (
-          <View key={hour} style={styles.axisSegment}><Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>{formatTime(hour * MINUTES_PER_HOUR, clockFormat)}</Text></View>
+          <View key={hour} style={styles.axisSegment}>
+            <Text variant="small" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+              {formatTime(hour * MINUTES_PER_HOUR, clockFormat)}
+            </Text>
+          </View>
         ))}
       </View>
     </Card>

@@ -42,12 +42,7 @@ export function MosaicTile({ checkIn, index, tileCount }: MosaicTileProps): Reac
   return (
     <Touchable
       aria-label={`Check-in, ${checkIn.taskName}, ${dateText}, ${timeText}`}
-      onPress={() =>
-        router.navigate({
-          pathname: '/check-in-detail/[checkInId]',
-          params: { checkInId: checkIn.id },
-        })
-      }
+      onPress={() => router.navigate(`/check-in-detail/${encodeURIComponent(checkIn.id)}`)}
       style={styles.tile}
     >
       <CheckInPhoto

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+
+/** Above this scale, a visible label would leave too little width for the screen's title. */
+const MAX_LABELLED_FONT_SCALE = 1.3;
+
+function openJournal(): void {
+  router.navigate('/journal');
+}
+
+export function JournalButton(): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > MAX_LABELLED_FONT_SCALE) {
+    return <IconButton label="Journal" icon={BookOpen} variant="tonal" onPress={openJournal} />;
+  }
+  return (
+    <Button label="Journal" icon={BookOpen} variant="secondary" isCompact onPress={openJournal} />
+  );
+}

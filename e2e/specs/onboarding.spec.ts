@@ -22,6 +22,15 @@ test('three panels lead to the notification request', async ({ page }) => {
   expect(await getPermissionStatus(page)).toBe('granted');
 });
 
+test('a swipe shows the next panel', async ({ page }) => {
+  await page.getByRole('heading').hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 550, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'Show up' })).toBeInViewport({ ratio: 1 });
+});
+
 test('declining reminders finishes onboarding permanently', async ({ page }) => {
   await getButton(page, 'Skip').tap();
   await getButton(page, 'Not now').tap();

@@ -74,8 +74,10 @@ test('blocker failures', async ({ page }) => {
   await captureState(page, 'blocked-apps-error');
 });
 
-test('notification banner', async ({ page }) => {
-  await openApp(page, { scenario: 'three-months' });
+test('notification banner above a locked block', async ({ page }) => {
+  await openApp(page);
+  await createBlock(page, { startMin: 450, endMin: 540, blockApps: true });
+  await updateSettings(page, { blockerEnabled: true, blockedAppTokens: BLOCKED_APP_TOKENS });
   await page.evaluate(() => devControls.notifier.setPermissionStatus('denied'));
   await setClockTime(page, '2027-02-01T08:01');
   await captureState(page, 'notification-banner');

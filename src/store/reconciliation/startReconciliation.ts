@@ -1,4 +1,4 @@
-import { isAnyOf, type ListenerMiddlewareInstance, type UnknownAction } from '@reduxjs/toolkit';
+import { type ListenerMiddlewareInstance, type UnknownAction } from '@reduxjs/toolkit';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { reconcileNotifications } from '@/commands/reconcileNotifications';
@@ -12,7 +12,8 @@ import { setNowMs } from '../slices/environment';
 import { createBlockerRunner } from './createBlockerRunner';
 import { createCoalescingRunner } from './createCoalescingRunner';
 
-const isCacheInvalidation = isAnyOf(api.util.invalidateTags, api.util.resetApiState);
+/** Matches every mutation, including those of endpoints that are injected later. */
+const MUTATION_FULFILLED_TYPE = `${api.reducerPath}/executeMutation/fulfilled`;
 
 /** Returns true if `action` can have changed the expected notifications or blocking intervals. */
 function didInputsChange(
@@ -24,11 +25,7 @@ function didInputsChange(
     return action.payload.didChangeData;
   }
   if (setNowMs.match(action)) return !isSameDay(action.payload, previousState.environment.nowMs);
-  return (
-    action.type === `${api.reducerPath}/executeMutation/fulfilled` ||
-    isCacheInvalidation(action) ||
-    state.settings !== previousState.settings
-  );
+  return action.type === MUTATION_FULFILLED_TYPE || state.settings !== previousState.settings;
 }
 
 /**
@@ -69,7 +66,7 @@ export function startReconciliation(
   listenerMiddleware.startListening({
     actionCreator: appResumed,
     effect() {
-      // Revoking a permission removes the OS's triggers, and granting it again restores none.
+      // The OS can drop its triggers in the background, for example when a permission is revoked.
       blockerRunner.invalidateSchedule();
       requestBothRuns();
     },

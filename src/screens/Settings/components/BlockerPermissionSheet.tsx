@@ -14,7 +14,6 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useToast } from '@/components/Toast';
 import type { BlockerPermission } from '@/services/Blocker';
 import { useRequestBlockerPermissionMutation } from '@/store/endpoints/blocker';
 import { createStyleHook, RADIUS } from '@/theme';
@@ -43,7 +42,8 @@ const PERMISSION_CONTENTS: Record<BlockerPermission, PermissionContent> = {
     privacy: 'Goldseam can’t see which apps you choose or how you use them.',
     instruction: 'Confirm when your phone asks, then choose the apps to block.',
     actionLabel: 'Continue',
-    refusalMessage: 'Screen Time access is still off. Tap Continue to be asked again.',
+    refusalMessage:
+      'Screen Time access is still off. Check that this phone has a passcode, is signed in to iCloud and is online for this step, then try again.',
   },
   usageAccess: {
     ...ANDROID_CONTENT,
@@ -78,15 +78,13 @@ export function BlockerPermissionSheet({
   onClose,
 }: BlockerPermissionSheetProps): ReactNode {
   const styles = useStyles();
-  const toast = useToast();
-  const [requestPermission, { data: wasGranted, isLoading }] =
+  const [requestPermission, { data: wasGranted, isError, isLoading }] =
     useRequestBlockerPermissionMutation();
   const content = PERMISSION_CONTENTS[permission];
 
   async function submitRequest(): Promise<void> {
     const result = await requestPermission(undefined);
-    if (result.error) toast.showError(result.error);
-    else if (result.data) onGrant();
+    if (result.data) onGrant();
   }
 
   return (
@@ -103,7 +101,7 @@ export function BlockerPermissionSheet({
           <ListRow icon={ToggleRight} label="What to do" description={content.instruction} />
         </ListSection>
       </ScrollView>
-      <FieldError message={wasGranted === false ? content.refusalMessage : undefined} />
+      <FieldError message={wasGranted === false || isError ? content.refusalMessage : undefined} />
       <Button
         label={content.actionLabel}
         isLoading={isLoading}

@@ -20,9 +20,11 @@ export function createBlockerRunner(services: Services, store: AppStore): Blocke
   const { blocker, clock, logger } = services;
   const runner = createCoalescingRunner(runReconciliation, handleError);
   let appliedSchedule: BlockerSchedule | null = null;
+  // A separate flag, because a run in progress assigns `appliedSchedule` when it finishes.
+  let isScheduleInvalidated = false;
 
   function invalidateSchedule(): void {
-    appliedSchedule = null;
+    isScheduleInvalidated = true;
   }
 
   function updateStatus(status: BlockerStatus): void {
@@ -36,6 +38,9 @@ export function createBlockerRunner(services: Services, store: AppStore): Blocke
   }
 
   async function runReconciliation(): Promise<void> {
+    if (isScheduleInvalidated) appliedSchedule = null;
+    isScheduleInvalidated = false;
+
     const { settings } = store.getState();
     const { schedule, status } = await reconcileBlocker(services, settings, appliedSchedule);
     appliedSchedule = schedule;

@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  // The package index needs an Android module that jest-expo lacks, so only the enums are real.
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),

@@ -1,18 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
 import { navigateBack } from '@/components/navigateBack';
 import { useBottomInset } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
 import { formatCount, toCaseFoldedKey } from '@/lib/text';
 import type { InstalledApp } from '@/services/Blocker';
@@ -50,16 +48,7 @@ export function AppSelector({ apps }: { apps: InstalledApp[] }): ReactNode {
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          label="Search apps"
-          placeholder="Search apps"
-          leading={<Icon icon={Search} color="onSurfaceVariant" />}
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
+        <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />
       </View>
       <FlashList
         data={filterAppsByLabel(sortedApps, searchText)}

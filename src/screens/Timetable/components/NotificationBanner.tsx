@@ -51,7 +51,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: 10,
     minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: GUTTER,
-    marginVertical: 4,
+    marginVertical: 8,
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: RADIUS.block,

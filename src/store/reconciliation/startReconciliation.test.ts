@@ -4,6 +4,7 @@ import { launchApp } from '@dev/testing/launchApp';
 import { getBlock } from '@dev/testing/scheduleHelpers';
 
 import { type AppRuntime, createRuntime } from '../createRuntime';
+import { backupApi } from '../endpoints/backup';
 import { scheduleApi } from '../endpoints/schedule';
 import { refreshApp, resumeApp } from '../refreshApp';
 
@@ -102,6 +103,14 @@ describe('after a change', () => {
     await runtime.waitForReconciliation();
 
     expect(services.blocker.isBlocking()).toBe(false);
+  });
+
+  it('leaves no lock and no reminder when all data is deleted', async () => {
+    await runtime.store.dispatch(backupApi.endpoints.deleteAllData.initiate(undefined));
+    await runtime.waitForReconciliation();
+
+    expect(services.blocker.isBlocking()).toBe(false);
+    expect(services.notifier.listPendingNotifications()).toEqual([]);
   });
 });
 

@@ -25,12 +25,16 @@ export interface AppControls {
   getRows(sql: string): Promise<unknown[]>;
 }
 
-export function createAppControls({ services, store }: AppRuntime, clock: FakeClock): AppControls {
+export function createAppControls(
+  { services, store, waitForReconciliation }: AppRuntime,
+  clock: FakeClock,
+): AppControls {
   const { database } = services;
 
   async function awaitMutation(mutation: Promise<{ error?: { message?: string } }>): Promise<void> {
     const { error } = await mutation;
     if (error) throw new Error(error.message);
+    await waitForReconciliation();
   }
 
   async function getTaskId(taskName: string): Promise<string> {
@@ -55,6 +59,7 @@ export function createAppControls({ services, store }: AppRuntime, clock: FakeCl
     async setClockTime(localDateTime) {
       clock.setTime(localDateTime);
       await store.dispatch(resumeApp());
+      await waitForReconciliation();
     },
     async createBlock(input) {
       const request = { input: buildBlockInput(input) };
@@ -72,9 +77,9 @@ export function createAppControls({ services, store }: AppRuntime, clock: FakeCl
       const request = { taskId: await getTaskId(taskName), isGoal: true };
       await awaitMutation(store.dispatch(tasksApi.endpoints.setGoalPinned.initiate(request)));
     },
-    updateSettings(changes) {
+    async updateSettings(changes) {
       store.dispatch(updateSettings(changes));
-      return Promise.resolve();
+      await waitForReconciliation();
     },
     getRows: (sql) => database.runExclusive((executor) => executor.getRows(sql)),
   };

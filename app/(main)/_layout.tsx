@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useReminderNavigation } from '@/components/useReminderNavigation';
+import { useCheckInDraftRecovery } from '@/store/useCheckInDraftRecovery';
 import { TRANSITION_DURATION_MS, useTheme } from '@/theme';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -19,6 +20,7 @@ export default function MainLayout(): ReactNode {
   const contentStyle = { backgroundColor: useTheme().colors.background };
   const isMotionReduced = useReducedMotion();
   useReminderNavigation();
+  useCheckInDraftRecovery();
 
   return (
     <Stack

@@ -8,9 +8,7 @@ import {
 } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { isRunning } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
-import { useNow } from '@/store/hooks';
 import type { ColorToken } from '@/theme/palettes';
 
 import { BLOCK_MAX_FONT_SCALE, CHECK_IN_BADGE_WIDTH } from '../../geometry';
@@ -23,6 +21,7 @@ interface BlockTextProps {
   block: ScheduledBlock;
   height: number;
   hasBadge: boolean;
+  isRunningTask: boolean;
 }
 
 function getTextColor({ kind, status }: ScheduledBlock): ColorToken {
@@ -31,12 +30,11 @@ function getTextColor({ kind, status }: ScheduledBlock): ColorToken {
 }
 
 /** A block's name and details, on as many lines as its `height` allows. */
-export function BlockText({ block, height, hasBadge }: BlockTextProps): ReactNode {
+export function BlockText({ block, height, hasBadge, isRunningTask }: BlockTextProps): ReactNode {
   const maxFontScale = Math.min(BLOCK_MAX_FONT_SCALE, height / LINE_HEIGHT);
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
   const detailProps = { block, color: getTextColor(block), maxFontScale };
-  const isRunningTask = isRunning(block, useNow()) && block.kind === 'task';
   const runningDetails = isRunningTask && <RunningDetails {...detailProps} />;
 
   /** A detail that does not fit wraps out of view, so none is shown truncated. */

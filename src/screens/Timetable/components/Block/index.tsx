@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CheckInPhoto } from '@/components/CheckInPhoto';
 import { Touchable } from '@/components/Touchable';
-import { canCheckIn } from '@/lib/schedule/status';
+import { canCheckIn, isRunning } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useNow } from '@/store/hooks';
 import { applyOpacity, RADIUS, useTheme } from '@/theme';
@@ -14,6 +14,7 @@ import { useBlockInteractions } from '../../hooks/useBlockInteractions';
 import type { MoveBlock } from '../../hooks/useMoveBlock';
 import { BlockText } from './BlockText';
 import { CheckInBadge } from './CheckInBadge';
+import { ElapsedTimeFill } from './ElapsedTimeFill';
 
 const MAX_THUMBNAIL_SIZE = 48;
 const MIN_THUMBNAIL_SIZE = 24;
@@ -36,14 +37,22 @@ function getSurfaceStyle({ kind, status, color }: ScheduledBlock, colors: Palett
 export function BlockContent({ block, moveBlock }: BlockProps): ReactNode {
   const { colors } = useTheme();
   const interactionProps = useBlockInteractions(block, moveBlock);
-  const hasBadge = canCheckIn(block, useNow());
+  const now = useNow();
+  const hasBadge = canCheckIn(block, now);
+  const isRunningTask = block.kind === 'task' && isRunning(block, now);
   const { height } = getBlockFrame(block);
   const thumbnailSize = Math.min(MAX_THUMBNAIL_SIZE, height - 2 * THUMBNAIL_MARGIN - 2);
 
   return (
     <View style={[styles.surface, getSurfaceStyle(block, colors)]}>
+      {isRunningTask && <ElapsedTimeFill startMin={block.startMin} />}
       <Touchable {...interactionProps} style={styles.target}>
-        <BlockText block={block} height={height} hasBadge={hasBadge} />
+        <BlockText
+          block={block}
+          height={height}
+          hasBadge={hasBadge}
+          isRunningTask={isRunningTask}
+        />
         {block.photoPath !== null && thumbnailSize >= MIN_THUMBNAIL_SIZE && (
           <CheckInPhoto
             photoPath={block.photoPath}

@@ -46,6 +46,7 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
                 <HourLines />
               </View>
             </GestureDetector>
+            {day.isToday && <NowLine />}
             {day.blocks.map((block) =>
               block.id === selectedId && !day.isPast && block.status !== 'done' ? (
                 <DraggableBlock
@@ -60,7 +61,6 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
               ),
             )}
             <DragOutline drag={drag} blocks={day.blocks} />
-            {day.isToday && <NowLine />}
           </View>
         </Animated.ScrollView>
       </GestureDetector>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
@@ -25,7 +26,13 @@ function CheckInContent({ occurrenceId }: { occurrenceId: string }): ReactNode {
   // A form with changes stays when the window closes, and when its own save makes the block done.
   if (!hasChanges) {
     if (block === undefined) return <QueryFallback query={blockQuery} />;
-    if (!block || !canCheckIn(block, now)) return <UnavailableState block={block} />;
+    if (!block || !canCheckIn(block, now)) {
+      return (
+        <ScrollView contentContainerStyle={styles.state}>
+          <UnavailableState block={block} />
+        </ScrollView>
+      );
+    }
   }
 
   return (
@@ -46,3 +53,5 @@ export function CheckInScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { FormLayout } from '@/components/FormLayout';
 import { TextField } from '@/components/TextField';
 import type { CheckInDraft } from '@/lib/checkIns/draft';
@@ -26,18 +27,13 @@ interface SubmitOptions {
   isPhotoRequired: boolean;
 }
 
-function getReflectionError(length: number, wasSubmitted: boolean): string | undefined {
-  if (length > REFLECTION_MAX_LENGTH) {
-    return `Remove ${formatCount(length - REFLECTION_MAX_LENGTH, 'character')} to save.`;
-  }
-  return wasSubmitted && length === 0 ? 'Write a few words to check in.' : undefined;
-}
-
 export function CheckInForm({ block, draft, onChange, onSaved }: CheckInFormProps): ReactNode {
   const { haptics } = useServices();
   const { saveDraft, isSaving } = useSaveDraft(onSaved);
   const [lastSubmission, setLastSubmission] = useState<SubmitOptions | null>(null);
   const reflectionLength = countCodePoints(cleanText(draft.reflection));
+  const excessLength = reflectionLength - REFLECTION_MAX_LENGTH;
+  const isReflectionMissing = lastSubmission !== null && reflectionLength === 0;
 
   function submitForm(options: SubmitOptions): void {
     setLastSubmission(options);
@@ -49,12 +45,17 @@ export function CheckInForm({ block, draft, onChange, onSaved }: CheckInFormProp
   return (
     <FormLayout
       footer={
-        <Button
-          label="Save check-in"
-          disabled={reflectionLength > REFLECTION_MAX_LENGTH}
-          isLoading={isSaving}
-          onPress={() => submitForm({ isPhotoRequired: true })}
-        />
+        <>
+          {excessLength > 0 && (
+            <FieldError message={`Remove ${formatCount(excessLength, 'character')} to save.`} />
+          )}
+          <Button
+            label="Save check-in"
+            disabled={excessLength > 0}
+            isLoading={isSaving}
+            onPress={() => submitForm({ isPhotoRequired: true })}
+          />
+        </>
       }
     >
       {block && <BlockSummary block={block} />}
@@ -73,7 +74,7 @@ export function CheckInForm({ block, draft, onChange, onSaved }: CheckInFormProp
         value={draft.reflection}
         readOnly={isSaving}
         lengthLimit={REFLECTION_MAX_LENGTH}
-        errorMessage={getReflectionError(reflectionLength, lastSubmission !== null)}
+        errorMessage={isReflectionMissing ? 'Write a few words to check in.' : undefined}
         onChangeText={(reflection) => onChange({ reflection })}
       />
     </FormLayout>

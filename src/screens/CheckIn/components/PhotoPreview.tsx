@@ -11,6 +11,8 @@ import type { UpdateDraft } from '../hooks/useDraft';
 import { OverlayButton } from './OverlayButton';
 import { PhotoFrame } from './PhotoFrame';
 
+const BACKDROP_BLUR_RADIUS = 30;
+
 interface PhotoPreviewProps {
   uri: string;
   cropToSquare: boolean;
@@ -31,6 +33,14 @@ export function PhotoPreview({
 }: PhotoPreviewProps): ReactNode {
   return (
     <PhotoFrame aspectRatio={1}>
+      <View aria-hidden style={styles.backdrop}>
+        <Image
+          source={{ uri }}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       <Image
         source={{ uri }}
         contentFit={cropToSquare ? 'cover' : 'contain'}
@@ -59,6 +69,7 @@ export function PhotoPreview({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: -BACKDROP_BLUR_RADIUS, opacity: 0.55 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

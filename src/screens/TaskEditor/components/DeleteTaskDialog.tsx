@@ -15,7 +15,7 @@ interface DeleteTaskDialogProps {
 
 function formatWarning(checkInCount: number): string {
   if (checkInCount === 0) return 'All of its blocks go with it. This can’t be undone.';
-  return `This also deletes ${formatCount(checkInCount, 'check-in')}, photos included, with all of the task’s blocks and its streak. Your collection stays. This can’t be undone.`;
+  return `Its blocks, its streak and ${formatCount(checkInCount, 'check-in')} go with it, photos included. Your collection stays. This can’t be undone.`;
 }
 
 export function DeleteTaskDialog({ task, onClose, onDeleted }: DeleteTaskDialogProps): ReactNode {

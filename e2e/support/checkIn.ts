@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { getRows } from './devControls';
+import { expect, getButton } from './fixtures';
+
+export function openReminder(page: Page, occurrenceId: string) {
+  return page.evaluate((id) => devControls.notifier.openNotification(id), occurrenceId);
+}
+
+/** Opens the Check-in of the first block of `taskName` on `date`, as a tapped reminder does. */
+export async function openCheckIn(page: Page, taskName = 'Study', date = '2027-02-01') {
+  const [occurrence] = await getRows(
+    page,
+    `SELECT BlockOccurrence.id FROM BlockOccurrence JOIN Task ON Task.id = taskId
+     WHERE name = '${taskName}' AND date = '${date}' ORDER BY startMin`,
+  );
+  await openReminder(page, (occurrence as { id: string }).id);
+}
+
+export function getReflectionField(page: Page) {
+  return page.getByRole('textbox', { name: 'Reflection' });
+}
+
+export function getPhotoPreview(page: Page) {
+  return page.getByRole('img', { name: 'Your photo' });
+}
+
+export async function takePhoto(page: Page) {
+  // In a browser, onCameraReady fires before the video has a frame to capture.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await getButton(page, 'Take photo').tap();
+  await expect(getPhotoPreview(page)).toBeVisible();
+}
+
+export async function selectGalleryPhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Gallery').tap();
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export function listStoredFilePaths(page: Page) {
+  return page.evaluate(() => [...devControls.fileStore.files.keys()]);
+}
+
+export function setDiskFull(page: Page, isDiskFull: boolean) {
+  return page.evaluate((value) => devControls.fileStore.setDiskFull(value), isDiskFull);
+}

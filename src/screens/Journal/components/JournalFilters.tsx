@@ -1,12 +1,8 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { TextField } from '@/components/TextField';
+import { SearchField } from '@/components/SearchField';
 import type { CheckInFilter } from '@/lib/checkIns/sql';
 import { useListTasksQuery } from '@/store/endpoints/tasks';
 import { GUTTER } from '@/theme';
@@ -18,31 +14,14 @@ interface JournalFiltersProps {
 
 export function JournalFilters({ filter, onChange }: JournalFiltersProps): ReactNode {
   const { data: tasks = [] } = useListTasksQuery('task');
-  const { searchText = '' } = filter;
 
   return (
     <View style={styles.container}>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <TextField
-            label="Search reflections and tasks"
-            placeholder="Search reflections and tasks"
-            leading={<Icon icon={Search} color="onSurfaceVariant" />}
-            value={searchText}
-            onChangeText={(text) => onChange({ ...filter, searchText: text })}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-          />
-        </View>
-        {searchText !== '' && (
-          <IconButton
-            icon={X}
-            label="Clear search"
-            onPress={() => onChange({ ...filter, searchText: '' })}
-          />
-        )}
-      </View>
+      <SearchField
+        label="Search reflections and tasks"
+        value={filter.searchText ?? ''}
+        onChangeText={(searchText) => onChange({ ...filter, searchText })}
+      />
       <View role="radiogroup" aria-label="Task">
         <ChipRow>
           <Chip
@@ -67,6 +46,4 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps): React
 
 const styles = StyleSheet.create({
   container: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 6 },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  searchField: { flex: 1 },
 });

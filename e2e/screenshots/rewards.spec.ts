@@ -6,7 +6,13 @@ import { listItemDefsByRarity } from '@/lib/rewards/rarity';
 import { getRevealTimeline } from '@/screens/Challenges/components/BoxReveal/timeline';
 
 import { captureState } from '../support/captureState';
-import { createBlock, createCheckIn, setClockTime, updateSettings } from '../support/devControls';
+import {
+  createBlock,
+  createCheckIn,
+  getRows,
+  setClockTime,
+  updateSettings,
+} from '../support/devControls';
 import { expect, getButton, openApp, test } from '../support/fixtures';
 import { stubNextDraw } from '../support/rewards';
 
@@ -50,6 +56,13 @@ test('partly complete challenges', async ({ page }) => {
 
   await setClockTime(page, '2027-02-01T09:40');
   await captureState(page, 'challenges-unreachable');
+});
+
+test('challenges on a day off', async ({ page }) => {
+  await openApp(page, { path: '/challenges' });
+  await getRows(page, "INSERT INTO DayOff VALUES ('2027-02-02')");
+  await setClockTime(page, '2027-02-02T08:00');
+  await captureState(page, 'challenges-day-off');
 });
 
 test('boxes', async ({ page }) => {

@@ -15,6 +15,7 @@ const DIAMOND_SIZE = 12;
 /** An item's name below a badge that shows its rarity as a label and as one to five diamonds. */
 export function ItemHeading({ name, rarity }: { name: string; rarity: Rarity }): ReactNode {
   const { colors } = useTheme();
+  const borderColor = applyOpacity(RARITY_TINTS[rarity], 0.5);
   const diamondPaths = times(
     getTierIndex(rarity) + 1,
     (index) => `M${index * DIAMOND_SIZE} 6l5.5-5.5 5.5 5.5-5.5 5.5Z`,
@@ -22,8 +23,8 @@ export function ItemHeading({ name, rarity }: { name: string; rarity: Rarity }):
 
   return (
     <View style={styles.container}>
-      <View style={[styles.badgeBase, { backgroundColor: colors.surface }]}>
-        <View style={[styles.badge, { backgroundColor: applyOpacity(RARITY_TINTS[rarity], 0.22) }]}>
+      <View style={[styles.badgeBase, { borderColor, backgroundColor: colors.surface }]}>
+        <View style={[styles.badge, { backgroundColor: applyOpacity(RARITY_TINTS[rarity], 0.16) }]}>
           <Svg aria-hidden width={diamondPaths.length * DIAMOND_SIZE} height={DIAMOND_SIZE}>
             <Path d={diamondPaths.join('')} fill={colors[rarity]} />
           </Svg>
@@ -42,7 +43,7 @@ export function ItemHeading({ name, rarity }: { name: string; rarity: Rarity }):
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 8 },
   // An opaque base keeps the label's contrast independent of the glow behind it.
-  badgeBase: { borderRadius: RADIUS.pill },
+  badgeBase: { borderWidth: 1, borderRadius: RADIUS.pill },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,8 @@ import type { BoxIndex } from '@/lib/rewards/types';
 import { useTheme } from '@/theme';
 import { BOX_COLORS, RIBBON_COLORS } from '@/theme/rewardColors';
 
+const LID_SHADOW_PATH = 'M16 56 60 76l44-20v4L60 80 16 60Z';
+
 interface BoxPartProps {
   boxIndex: BoxIndex;
 }
@@ -62,7 +64,6 @@ export function BoxLid({ boxIndex }: BoxPartProps): ReactNode {
   const ribbon = RIBBON_COLORS[boxIndex];
   return (
     <>
-      <Path d="M16 56 60 76l44-20v4L60 80 16 60Z" fill={BOX_COLORS.grain} opacity={0.28} />
       <Path d="M12 44h96v11L60 77 12 55Z" fill={BOX_COLORS.lidLeft} />
       <Path d="M108 44H60v33l48-22Z" fill={BOX_COLORS.lidRight} />
       <Path d="m12 44 48-22 48 22-48 22Z" fill={BOX_COLORS.lidTop} />
@@ -99,6 +100,7 @@ export function ClosedBox({ boxIndex, isDimmed = false }: ClosedBoxProps): React
       <G opacity={isDimmed ? 0.4 : 1}>
         <BoxBack />
         <BoxFront boxIndex={boxIndex} />
+        <Path d={LID_SHADOW_PATH} fill={BOX_COLORS.grain} opacity={0.28} />
         <BoxLid boxIndex={boxIndex} />
       </G>
     </BoxCanvas>

@@ -46,6 +46,6 @@ export function BoxRow({
 
 const styles = StyleSheet.create({
   container: { gap: 4 },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: 4, marginTop: 12 },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: 4, marginTop: 16 },
   cell: { flex: 1, maxWidth: MAX_BOX_SIZE, aspectRatio: 1 },
 });

@@ -15,7 +15,7 @@ import { createStyleHook, RADIUS } from '@/theme';
 import { BoxBack, BoxCanvas, BoxFront, ClosedBox } from './BoxArt';
 import { BoxRow, formatBoxName } from './BoxRow';
 
-const ART_SIZE = 84;
+const ART_SIZE = 80;
 
 function LockedBox({ boxIndex }: { boxIndex: BoxIndex }): ReactNode {
   const styles = useStyles();

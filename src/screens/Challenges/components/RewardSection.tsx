@@ -33,5 +33,5 @@ export function RewardSection(props: RewardSectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { flexGrow: 1, justifyContent: 'center', gap: 28, paddingVertical: 16 },
+  section: { flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 16 },
 });

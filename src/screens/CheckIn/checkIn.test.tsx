@@ -1,22 +1,13 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { checkInAtStart, createBlock, getBlock } from '@dev/testing/scheduleHelpers';
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  renderHook,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { AppState } from 'react-native';
-import { Provider } from 'react-redux';
 
 import { createEmptyDraft, setStoredDraft } from '@/lib/checkIns/draft';
 import type { AppRuntime } from '@/store/createRuntime';
 import { refreshApp } from '@/store/refreshApp';
-import { useCheckInDraftRecovery } from '@/store/useCheckInDraftRecovery';
 
 const mockGetPermission = jest.fn();
 jest.mock('expo-camera', () => ({
@@ -208,21 +199,13 @@ describe('draft', () => {
     await expectFilledForm();
   });
 
-  it('reopens after Android destroyed the activity during the gallery', async () => {
-    const { store } = await renderScreen(services, '/');
-    // renderHook points `screen` at its own tree.
-    const { findByDisplayValue, getByLabelText } = screen;
-    await setStoredDraft(services.connection, {
-      ...createEmptyDraft(occurrenceId),
-      reflection: REFLECTION,
-    });
+  it('reopens at launch after Android destroyed the activity during the gallery', async () => {
+    const draft = { ...createEmptyDraft(occurrenceId), reflection: REFLECTION };
+    await setStoredDraft(services.connection, draft);
     services.photoPicker.pendingUri = services.fileStore.createTemporaryFile(new Uint8Array(1));
 
-    renderHook(useCheckInDraftRecovery, {
-      wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
-    });
+    await renderScreen(services, '/');
 
-    expect(await findByDisplayValue(REFLECTION)).toBeVisible();
-    expect(getByLabelText('Your photo')).toBeVisible();
+    await expectFilledForm();
   });
 });

@@ -1,0 +1,84 @@
+import { createBlock } from '../support/devControls';
+import { expect, getButton, openApp, openTab, test } from '../support/fixtures';
+import { checkInFromTimetable, createDailyGoal } from '../support/streakHistory';
+
+const HEATMAP_CELL_PITCH = 21;
+
+test('a check-in after one missed day mends it and makes the streak 4', async ({ page }) => {
+  await openApp(page);
+  await createDailyGoal(page, 'Read', ['done', 'done', 'missed']);
+
+  await checkInFromTimetable(page);
+
+  await expect(page.getByRole('heading', { name: 'Wednesday is mended' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Read, 4 day streak' })).toHaveCSS('opacity', '1');
+  await getButton(page, 'Continue').tap();
+  await openTab(page, 'Goals');
+  await getButton(page, 'Read, 4 day streak. Done today').tap();
+  await expect(page.getByRole('img', { name: /^Streak chain.*3 done, 1 mended$/ })).toBeVisible();
+  await expect(getButton(page, 'Today, 1 h, Back at it')).toBeVisible();
+});
+
+test('a check-in after two missed days restarts the streak at 1', async ({ page }) => {
+  await openApp(page);
+  await createDailyGoal(page, 'Read', ['done', 'done', 'missed', 'missed']);
+
+  await checkInFromTimetable(page);
+
+  await openTab(page, 'Goals');
+  await getButton(page, /^Read, 1 day streak/).tap();
+  await expect(page.getByRole('img', { name: /^Streak chain.*3 done, 2 missed$/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Best: 2' })).toBeVisible();
+});
+
+test('the picker pins a task that a search finds', async ({ page }) => {
+  await openApp(page, { path: '/goals' });
+  await createBlock(page, { taskName: 'Read' });
+  await createBlock(page, { taskName: 'Piano', startMin: 750, endMin: 810 });
+
+  await getButton(page, 'Add goal').tap();
+  await page.getByRole('textbox', { name: 'Search tasks' }).fill('PIA');
+  await expect(getButton(page, 'Pin Read')).toBeHidden();
+  await getButton(page, 'Pin Piano').tap();
+
+  await expect(getButton(page, 'Piano, 0 day streak. Next: today at 12:30')).toBeVisible();
+});
+
+test('Undo restores an unpinned goal to its position', async ({ page }) => {
+  await openApp(page, { scenario: 'three-months', path: '/goals' });
+  await getButton(page, /^Read, /).tap();
+
+  await getButton(page, 'Unpin goal').tap();
+  await expect(getButton(page, /day streak/).first()).toHaveAccessibleName(/^Thesis writing/);
+  await getButton(page, 'Undo').tap();
+
+  await expect(getButton(page, /day streak/).first()).toHaveAccessibleName(/^Read/);
+});
+
+test('a tapped heatmap cell shows its date and minutes', async ({ page }) => {
+  await openApp(page, { path: '/goals' });
+  await createDailyGoal(page, 'Read', ['done', 'done', 'done']);
+  await getButton(page, /^Read, 3 day streak/).tap();
+
+  const position = { x: 52.5 * HEATMAP_CELL_PITCH, y: 1.5 * HEATMAP_CELL_PITCH };
+  await page.getByRole('img', { name: /^Heatmap/ }).tap({ position });
+
+  await expect(page.getByText('Tue 2 Feb · 60 min')).toBeVisible();
+});
+
+test('the chain and the check-in list load earlier pages on scroll', async ({ page }) => {
+  await openApp(page, { scenario: 'three-months', path: '/goals' });
+  await getButton(page, /^Read, /).tap();
+
+  const oldestSegment = page.getByRole('img', { name: /^Streak chain/ }).last();
+  await expect(async () => {
+    await oldestSegment.evaluate((element) => element.closest('[tabindex]')?.scrollBy(2000, 0));
+    expect(await oldestSegment.getAttribute('aria-label')).toMatch(/^Streak chain, 2 Nov/);
+  }).toPass({ intervals: [100] });
+
+  await page.mouse.move(195, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await getButton(page, /^\d Nov 2026/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [100] });
+});

@@ -109,6 +109,7 @@ describe('search', () => {
     ['Greek upper case', 'ΚΌΣΜΟΣ', 'Greek'],
     ['a Greek prefix that ends in sigma', 'ΚΌΣ', 'Greek'],
     ['Turkish accented letters', 'ÖLÇÜM', 'Turkish'],
+    ['the Turkish dotted I', 'iyi', 'Turkish'],
     ['the Turkish dotless i', 'IŞIK', 'Turkish'],
     ['the upper case of ß', 'STRASSE', 'German'],
     ['NFD text in an NFC reflection', 'CAFÉ'.normalize('NFD'), 'Composed'],

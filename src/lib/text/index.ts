@@ -9,12 +9,13 @@ export function cleanText(text: string): string {
 
 /**
  * Returns a key that is equal for texts that differ only in case or Unicode normalization form.
- * The pass through upper case folds "ß" to "ss"; the final sigma is folded explicitly, because
- * toLowerCase chooses it by position.
+ * The pass through upper case folds "ß" to "ss". toLowerCase chooses the final sigma by position and
+ * turns "İ" into "i" with a combining dot, so those two are folded explicitly.
  */
 export function toCaseFoldedKey(text: string): string {
   const lowerCaseText = cleanText(text).normalize('NFKC').toLowerCase();
-  return lowerCaseText.toUpperCase().toLowerCase().replaceAll('ς', 'σ').normalize('NFKC');
+  const foldedText = lowerCaseText.toUpperCase().toLowerCase();
+  return foldedText.replaceAll('ς', 'σ').replaceAll('i\u0307', 'i').normalize('NFKC');
 }
 
 /** Returns "1 day" or "1,200 days". `noun` must have a regular plural. */

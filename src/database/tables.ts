@@ -96,7 +96,10 @@ export function upsertRows<Name extends TableName>(
   tableName: Name,
   rows: readonly TableRow<Name>[],
 ): Promise<void> {
-  const assignments = TABLE_COLUMNS[tableName].map((column) => `${column} = excluded.${column}`);
+  // Assigning `id`, even its own value, makes SQLite scan every row that references it.
+  const assignments = TABLE_COLUMNS[tableName]
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`);
   return writeRows(executor, tableName, rows, `ON CONFLICT DO UPDATE SET ${assignments.join()}`);
 }
 

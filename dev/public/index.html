@@ -29,6 +29,12 @@
       * {
         scrollbar-width: none;
       }
+
+      /* A covered screen keeps its layout on a phone, so its lists keep their scroll positions. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -25,11 +25,15 @@ export function getPhotoPreview(page: Page) {
   return page.getByRole('img', { name: 'Your photo' });
 }
 
-export async function takePhoto(page: Page) {
-  // In a browser, onCameraReady fires before the video has a frame to capture.
+/** In a browser, onCameraReady fires before the video has a frame to capture. */
+export async function waitForCameraFrame(page: Page) {
   await page.waitForFunction(
     () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
   );
+}
+
+export async function takePhoto(page: Page) {
+  await waitForCameraFrame(page);
   await getButton(page, 'Take photo').tap();
   await expect(getPhotoPreview(page)).toBeVisible();
 }

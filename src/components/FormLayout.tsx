@@ -7,6 +7,8 @@ import { createStyleHook, GUTTER } from '@/theme';
 import { useBottomInset } from './Screen';
 
 const FOOTER_PADDING = 8;
+/** Keeps the counter and the error below the focused field visible. */
+const CARET_MARGIN = 56;
 
 /** Scrolling fields above a `footer`. The keyboard covers neither it nor the focused field. */
 export function FormLayout({
@@ -20,7 +22,7 @@ export function FormLayout({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + GUTTER}
+        bottomOffset={footerHeight + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -18,6 +18,7 @@ interface TextFieldProps extends Omit<
   /** Shows a counter of code points. Longer text is marked, never cut. */
   lengthLimit?: number;
   leading?: ReactNode;
+  trailing?: ReactNode;
   errorMessage?: string;
 }
 
@@ -25,6 +26,7 @@ export function TextField({
   label,
   lengthLimit,
   leading,
+  trailing,
   errorMessage,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -63,6 +65,7 @@ export function TextField({
           ]}
           {...inputProps}
         />
+        {trailing}
         {lengthLimit !== undefined && (
           <Text
             variant="caption"

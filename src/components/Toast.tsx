@@ -22,6 +22,7 @@ export interface ToastAction {
 interface ToastControls {
   showMessage: (message: string, action?: ToastAction) => void;
   showError: (error: unknown) => void;
+  dismissMessage: () => void;
   /** Raises toasts by `offset` points, above a screen's floating controls. */
   setExtraOffset: (offset: number) => void;
 }
@@ -58,6 +59,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     return {
       showMessage,
       showError: (error) => showMessage(getErrorMessage(error)),
+      dismissMessage: () => setToast(null),
       setExtraOffset,
     };
   });
@@ -73,7 +75,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
             role="alert"
             action={toast.action}
             duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-            onDismiss={() => setToast(null)}
+            onDismiss={controls.dismissMessage}
             wrapperStyle={{ paddingBottom: bottomInset + BASE_BOTTOM_OFFSET + extraOffset }}
             style={styles.snackbar}
           >

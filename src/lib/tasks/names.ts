@@ -11,7 +11,10 @@ export function isValidTaskName(name: string): boolean {
 }
 
 /** Returns the tasks whose name contains `searchText`, ignoring case, in their given order. */
-export function filterTasksByName(tasks: readonly Task[], searchText: string): Task[] {
+export function filterTasksByName<Entry extends Task>(
+  tasks: readonly Entry[],
+  searchText: string,
+): Entry[] {
   const searchKey = toCaseFoldedKey(searchText);
   return tasks.filter((task) => task.nameKey.includes(searchKey));
 }

@@ -15,7 +15,9 @@ import { useNow, useSetting, useToday } from '@/store/hooks';
 
 import { BlockForm } from './components/BlockForm';
 
-type RouteParameters = Partial<Record<'occurrenceId' | 'date' | 'startMin' | 'endMin', string>>;
+type RouteParameters = Partial<
+  Record<'occurrenceId' | 'taskName' | 'date' | 'startMin' | 'endMin', string>
+>;
 
 function FallbackLayout({ children }: PropsWithChildren): ReactNode {
   return (
@@ -29,6 +31,7 @@ function FallbackLayout({ children }: PropsWithChildren): ReactNode {
 function NewBlockEditor({ parameters }: { parameters: RouteParameters }): ReactNode {
   const now = useNow();
   const today = useToday();
+  const { taskName = '' } = parameters;
   const blockApps = useSetting('blockerEnabled');
   const date = parameters.date && isValidDate(parameters.date) ? parameters.date : today;
   const query = useGetScheduleQuery(getWeekRange(date, useSetting('weekStart')));
@@ -48,7 +51,9 @@ function NewBlockEditor({ parameters }: { parameters: RouteParameters }): ReactN
   const range = isValidTimeRange(requestedRange)
     ? requestedRange
     : suggestTimeRange(blocks, date, now);
-  return <BlockForm initialInput={{ ...NEW_BLOCK_DEFAULTS, ...range, date, blockApps }} />;
+  return (
+    <BlockForm initialInput={{ ...NEW_BLOCK_DEFAULTS, ...range, date, taskName, blockApps }} />
+  );
 }
 
 function ExistingBlockEditor({ occurrenceId }: { occurrenceId: string }): ReactNode {

@@ -41,7 +41,6 @@ export function OverviewScreen(): ReactNode {
       <FlashList
         data={checkIns}
         numColumns={MOSAIC_COLUMN_COUNT}
-        // No keyExtractor: with one, FlashList 2.0.2 can throw when `data` shrinks after scrolling.
         renderItem={({ item, index }) => (
           <MosaicTile checkIn={item} index={index} tileCount={statistics?.doneCount ?? 0} />
         )}

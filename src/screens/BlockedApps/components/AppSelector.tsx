@@ -52,7 +52,6 @@ export function AppSelector({ apps }: { apps: InstalledApp[] }): ReactNode {
       </View>
       <FlashList
         data={filterAppsByLabel(sortedApps, searchText)}
-        keyExtractor={(app) => app.token}
         renderItem={({ item }) => (
           <AppRow app={item} isSelected={tokens.includes(item.token)} onToggle={toggleApp} />
         )}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -46,6 +47,9 @@ export function BoxPicker({ onPick }: { onPick: (reward: PickRewardResult) => vo
   const { colors } = useTheme();
   const toast = useToast();
   const [pickReward] = usePickRewardMutation();
+
+  // The toast that offers this screen would cover the boxes.
+  useFocusEffect(toast.dismissMessage);
 
   const pickBox = useSubmitOnce(async (boxIndex: BoxIndex) => {
     const result = await pickReward(boxIndex);

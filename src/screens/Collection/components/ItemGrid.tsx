@@ -63,7 +63,6 @@ export function ItemGrid({ ownedItems, initialItemId }: ItemGridProps): ReactNod
         data={items}
         numColumns={columnCount}
         initialScrollIndex={scrollIndex > 0 ? scrollIndex : undefined}
-        keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <ItemTile item={item} ownedItem={ownedItemsById.get(item.id)} artSize={artSize} />
         )}

@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
 import { useBottomInset } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
+import { SearchField } from '@/components/SearchField';
 import { filterTasksByName } from '@/lib/tasks/names';
 import type { TaskSummary } from '@/lib/tasks/taskSummaries';
 import { GUTTER } from '@/theme';
@@ -27,20 +25,11 @@ export function TaskList({ tasks }: { tasks: TaskSummary[] }): ReactNode {
     <>
       {isSearchVisible && (
         <View style={styles.search}>
-          <TextField
-            label="Search tasks"
-            placeholder="Search tasks"
-            leading={<Icon icon={Search} color="onSurfaceVariant" size={18} />}
-            autoCorrect={false}
-            enterKeyHint="search"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label="Search tasks" value={searchText} onChangeText={setSearchText} />
         </View>
       )}
       <FlashList
-        data={filterTasksByName(tasks, searchText) as TaskSummary[]}
-        keyExtractor={(task) => task.id}
+        data={filterTasksByName(tasks, searchText)}
         renderItem={({ item }) => <TaskRow task={item} />}
         ListEmptyComponent={
           <EmptyState

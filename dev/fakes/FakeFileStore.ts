@@ -77,11 +77,12 @@ export class FakeFileStore implements FileStore {
     await this.deleteTemporaryFile(sourceUri);
   }
 
-  async moveDirectory(sourcePath: string, path: string): Promise<void> {
-    for (const [relativePath, bytes] of this.listFiles(sourcePath)) {
-      await this.writeFile(`${path}/${relativePath}`, bytes);
+  async moveDirectory(path: string, parentPath: string): Promise<void> {
+    const name = path.slice(path.lastIndexOf('/') + 1);
+    for (const [relativePath, bytes] of this.listFiles(path)) {
+      await this.writeFile(`${parentPath}/${name}/${relativePath}`, bytes);
     }
-    await this.deleteFile(sourcePath);
+    await this.deleteFile(path);
   }
 
   deleteTemporaryFile(uri: string): Promise<void> {

@@ -24,8 +24,8 @@ export interface FileStore {
   readFile(path: string): Promise<Uint8Array>;
   /** Moves the temporary file at `sourceUri` to `path`, creating parent directories. */
   importFile(sourceUri: string, path: string): Promise<void>;
-  /** Renames `sourcePath`, if it exists, to the unused `path`, creating parent directories. */
-  moveDirectory(sourcePath: string, path: string): Promise<void>;
+  /** Moves the directory at `path`, if it exists, into `parentPath`, which it creates. */
+  moveDirectory(path: string, parentPath: string): Promise<void>;
   /** Deletes a temporary file that the camera, picker or image processor wrote, if it exists. */
   deleteTemporaryFile(uri: string): Promise<void>;
   clearTemporaryFiles(kinds: readonly TemporaryFileKind[]): Promise<void>;

@@ -1,12 +1,12 @@
 import { type ArchiveLayout, getArchiveLayout } from '@/lib/backup/archiveLayout';
 import { parseBackup } from '@/lib/backup/backupJson';
 import {
-  countCheckInsAfter,
+  countLostCheckIns,
   getBackupSummary,
   getStoredDataSummary,
 } from '@/lib/backup/dataSummary';
 import { assertFreeSpace } from '@/lib/backup/limits';
-import { createPhotoDirectoryPath } from '@/lib/backup/photoDirectories';
+import { createPhotoDirectoryPath, getParentDirectory } from '@/lib/backup/photoDirectories';
 import { createBackupError } from '@/lib/backup/refusals';
 import { getErrorDetail } from '@/lib/errors/AppError';
 import type { Services } from '@/services';
@@ -77,7 +77,10 @@ async function extractBackup(
     await archiver
       .extractEntry({ ...extraction, entryPath: photoEntryPath, onProgress })
       .catch(throwArchiveError);
-    await fileStore.moveDirectory(`${extractionDirectory}/${photoEntryPath}`, photoDirectory);
+    await fileStore.moveDirectory(
+      `${extractionDirectory}/${photoEntryPath}`,
+      getParentDirectory(photoDirectory),
+    );
   }
   const photoPaths = tables.CheckIn.flatMap((checkIn) => checkIn.photoPath ?? []);
   const photoCount = await reconcilePhotos(services, photoDirectory, photoPaths);
@@ -89,8 +92,8 @@ async function extractBackup(
     backupSummary: getBackupSummary(tables, photoCount),
     storedSummary: await database.runExclusive(getStoredDataSummary),
     missingPhotoCount: photoPaths.length - photoCount,
-    newerCheckInCount: await database.runExclusive((executor) =>
-      countCheckInsAfter(executor, exportedAt),
+    lostCheckInCount: await database.runExclusive((executor) =>
+      countLostCheckIns(executor, tables),
     ),
   };
 }

@@ -20,8 +20,8 @@ export interface StagedImport extends StagingDirectories {
   storedSummary: DataSummary;
   /** The number of check-ins whose photo is not in the archive. */
   missingPhotoCount: number;
-  /** The number of stored check-ins that were saved after the export. */
-  newerCheckInCount: number;
+  /** The number of stored check-ins that are not in the backup. */
+  lostCheckInCount: number;
 }
 
 export function listStagingPaths(directories: StagingDirectories): string[] {

@@ -1,3 +1,5 @@
+import differenceBy from 'lodash/differenceBy';
+
 import { listTasks } from '@/lib/tasks/sql';
 import { formatCount } from '@/lib/text';
 import type { SqlExecutor } from '@/services/Database';
@@ -19,15 +21,13 @@ export async function getStoredDataSummary(executor: SqlExecutor): Promise<DataS
   return { taskCount: tasks.length, ...counts };
 }
 
-export async function countCheckInsAfter(
+/** Returns the number of stored check-ins that `tables` lacks. */
+export async function countLostCheckIns(
   executor: SqlExecutor,
-  timestamp: string,
+  tables: BackupTables,
 ): Promise<number> {
-  const [row] = await executor.getRows<{ count: number }>(
-    'SELECT count(*) AS count FROM CheckIn WHERE createdAt > ?',
-    [timestamp],
-  );
-  return row?.count ?? 0;
+  const storedCheckIns = await executor.getRows<{ id: string }>('SELECT id FROM CheckIn');
+  return differenceBy(storedCheckIns, tables.CheckIn, 'id').length;
 }
 
 export function getBackupSummary(tables: BackupTables, photoCount: number): DataSummary {

@@ -23,12 +23,8 @@ export async function getExportStatus(executor: SqlExecutor): Promise<ExportStat
   return { lastExportDate, firstUnexportedDate: checkIn?.date ?? null };
 }
 
-/** Returns `firstUnexportedDate` once it is `OVERDUE_DAY_COUNT` days old. */
-export function getOverdueDate(
-  { firstUnexportedDate: date }: ExportStatus,
-  today: LocalDate,
-): LocalDate | undefined {
-  return date && getDayDifference(today, date) >= OVERDUE_DAY_COUNT ? date : undefined;
+export function isExportOverdue(status: ExportStatus, today: LocalDate): boolean {
+  return getDayDifference(today, status.firstUnexportedDate ?? today) >= OVERDUE_DAY_COUNT;
 }
 
 /** Returns "Never", "Today", "Yesterday" or "3 days ago". A later date counts as `today`. */

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { isValidReflection } from '@/lib/checkIns/reflection';
@@ -16,21 +17,26 @@ interface IntegerLimits {
   step?: number;
 }
 
-/** Accepts only the output of `toISOString`, because stored timestamps are compared as text. */
-function isTimestamp(text: string): boolean {
-  return SUPPORTED_YEAR_PATTERN.test(text) && new Date(text).toJSON() === text;
-}
-
 export function createIntegerSchema(limits: IntegerLimits): v.GenericSchema<number> {
   const { min, max = 2 ** 31 - 1, step = 1 } = limits;
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max), v.multipleOf(step));
 }
 
-export const timestampSchema = v.pipe(v.string(), v.check(isTimestamp));
+/** Accepts any offset, and converts to UTC because stored timestamps are compared as text. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.transform((text) => parseISO(text)),
+  v.date(),
+  v.transform((dateTime) => dateTime.toISOString()),
+  v.regex(SUPPORTED_YEAR_PATTERN),
+);
 
 export const dateSchema = v.pipe(
   v.string(),
-  v.check((date) => isTimestamp(`${date}T00:00:00.000Z`)),
+  v.regex(SUPPORTED_YEAR_PATTERN),
+  // The Date constructor moves a day that does not exist, such as 30 February, into the next month.
+  v.check((date) => new Date(date).toJSON() === `${date}T00:00:00.000Z`),
 );
 
 export const minuteSchema = createIntegerSchema({

@@ -1,4 +1,5 @@
 import findKey from 'lodash/findKey';
+import sortBy from 'lodash/sortBy';
 
 import { toOccurrenceId } from '@/lib/schedule/recurrence';
 import { toCaseFoldedKey } from '@/lib/text';
@@ -68,6 +69,21 @@ function assertForeignKeys(tables: BackupTables): void {
   assertReference('RewardPick', 'itemId', 'OwnedItem');
 }
 
+/** Two templates of one series that covered one date would generate the same occurrence id. */
+function assertDisjointSeriesTemplates({ BlockTemplate: templates }: BackupTables): void {
+  const recurringTemplates = templates.filter(({ recurrence }) => recurrence !== 'none');
+  const template = sortBy(recurringTemplates, ['seriesId', 'startDate']).find(
+    ({ seriesId, endDate }, index, sortedTemplates) => {
+      const next = sortedTemplates[index + 1];
+      return next?.seriesId === seriesId && (endDate === null || endDate >= next.startDate);
+    },
+  );
+  if (template) {
+    const problem = { type: 'mismatch', field: 'endDate' } as const;
+    throw createRowError('BlockTemplate', templates.indexOf(template), problem);
+  }
+}
+
 function assertConsistentOccurrences(tables: BackupTables): void {
   const seriesIds = new Map(tables.BlockTemplate.map(({ id, seriesId }) => [id, seriesId]));
   const checkedInIds = new Set(tables.CheckIn.map((checkIn) => checkIn.occurrenceId));
@@ -100,6 +116,7 @@ function assertConsistentCheckIns(tables: BackupTables): void {
 export function assertTableIntegrity(tables: BackupTables): void {
   assertUniqueKeys(tables);
   assertForeignKeys(tables);
+  assertDisjointSeriesTemplates(tables);
   assertConsistentOccurrences(tables);
   assertConsistentCheckIns(tables);
 }

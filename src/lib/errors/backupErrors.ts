@@ -51,7 +51,7 @@ export function getBackupErrorMessage(refusal: BackupRefusal): string {
     case 'empty_file':
       return 'That file is empty. It may not have finished downloading.';
     case 'unreadable_archive':
-      return 'That file is damaged, incomplete or not a zip. Try another copy of it.';
+      return 'That file is damaged, incomplete or not a zip. Try another copy.';
     case 'encrypted_archive':
       return 'That zip has a password. Zip it again without one.';
     case 'not_a_backup':

@@ -37,12 +37,9 @@ export function createFileStore(): FileStore {
       await new File(sourceUri).move(destination);
     },
 
-    async moveDirectory(sourcePath, path) {
-      const source = new Directory(getStoredFileUri(sourcePath));
-      if (!source.exists) return;
-      const destination = new Directory(getStoredFileUri(path));
-      ensureDirectory(destination.parentDirectory.uri);
-      await source.move(destination);
+    async moveDirectory(path, parentPath) {
+      const directory = new Directory(getStoredFileUri(path));
+      if (directory.exists) await directory.move(ensureDirectory(getStoredFileUri(parentPath)));
     },
 
     deleteTemporaryFile: deleteIfExists,

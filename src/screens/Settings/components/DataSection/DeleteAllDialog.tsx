@@ -62,6 +62,7 @@ export function DeleteAllDialog({ onConfirm, onDismiss }: DeleteAllDialogProps):
       </Text>
       <TextField
         label={FIELD_LABEL}
+        placeholder={CONFIRMATION_WORD}
         value={typedText}
         onChangeText={setTypedText}
         autoCapitalize="characters"

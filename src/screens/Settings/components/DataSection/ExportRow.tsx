@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ButtonRow } from '@/components/ListRow';
 import { useToast } from '@/components/Toast';
-import { formatLastExport, getOverdueDate } from '@/lib/backup/exportStatus';
-import { formatDate } from '@/lib/date/format';
+import { formatLastExport, isExportOverdue } from '@/lib/backup/exportStatus';
 import { useGetExportStatusQuery } from '@/store/endpoints/backup';
 import { useToday } from '@/store/hooks';
 
@@ -16,9 +15,9 @@ export function ExportRow(): ReactNode {
   const today = useToday();
   const { data: status } = useGetExportStatusQuery(undefined, { skip: !useIsFocused() });
   const { exportDialog, startExport } = useExport(() =>
-    toast.showMessage('Backup exported. Check that it’s saved somewhere other than this phone.'),
+    toast.showMessage('Backup exported. Check that it has saved, and keep it off this phone.'),
   );
-  const overdueDate = status && getOverdueDate(status, today);
+  const isOverdue = status && isExportOverdue(status, today);
 
   return (
     <>
@@ -26,10 +25,7 @@ export function ExportRow(): ReactNode {
         icon={Share}
         label="Export backup"
         value={status && formatLastExport(status, today)}
-        description={
-          overdueDate &&
-          `Check-ins since ${formatDate(overdueDate, 'shortWithYear')} have no backup`
-        }
+        description={isOverdue ? 'Backup overdue' : undefined}
         descriptionColor="nowLine"
         onPress={startExport}
       />

@@ -28,7 +28,7 @@ export function ImportConfirmationDialog({
   onConfirm,
   onDismiss,
 }: ImportDialogProps & { onConfirm: () => void }): ReactNode {
-  const { backupSummary, storedSummary, newerCheckInCount } = stagedImport;
+  const { backupSummary, storedSummary, lostCheckInCount } = stagedImport;
   const exportedAt = new Date(stagedImport.exportedAt);
   const dateText = formatDate(toLocalDate(exportedAt), 'shortWithYear');
   const timeText = formatTime(getMinuteOfDay(exportedAt), useSetting('clockFormat'));
@@ -36,15 +36,15 @@ export function ImportConfirmationDialog({
   return (
     <Dialog
       title="Replace your data?"
-      message={`This backup is from ${dateText} at ${timeText}. It replaces everything in Goldseam, settings included.`}
+      message={`Exported ${dateText}, ${timeText}.\nIt replaces all data and settings.`}
       actions={[{ label: 'Replace all data', variant: 'destructive', onPress: onConfirm }]}
       onDismiss={onDismiss}
     >
       <SummaryComparison stored={storedSummary} backup={backupSummary} />
-      {newerCheckInCount > 0 && (
+      {lostCheckInCount > 0 && (
         <Notice
           tone="warning"
-          message={`You will lose ${formatCount(newerCheckInCount, 'check-in')} made after this backup.`}
+          message={`You will lose ${formatCount(lostCheckInCount, 'check-in')} not in this backup.`}
         />
       )}
       <MissingPhotosNotice count={stagedImport.missingPhotoCount} />

@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactNode, useState } from 'react';
+import memoize from 'lodash/memoize';
+import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/AppProviders';
 import { StartupScreen } from '@/screens/Startup';
@@ -8,6 +9,10 @@ import type { PlatformServices } from '@/services';
 import { type AppRuntime, createRuntime } from '@/store/createRuntime';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
+
+// Android can mount the app again in the same process. A second expo-sqlite object would share the
+// first one's native connection, which closes when the first is garbage-collected.
+const getRuntime = memoize(createRuntime);
 
 void preventAutoHideAsync();
 
@@ -18,7 +23,7 @@ interface AppProps {
 }
 
 export function App({ services, onReady }: AppProps): ReactNode {
-  const [runtime] = useState(() => createRuntime(services));
+  const runtime = getRuntime(services);
 
   return (
     <AppProviders runtime={runtime}>

@@ -49,9 +49,20 @@ const restrictedImports = [
   {
     name: 'react-native-paper',
     importNames: ['Appbar', 'Checkbox', 'Chip', 'List', 'RadioButton', 'Searchbar'],
-    message: 'This component bypasses settings.icon. Use the equivalent in src/components.',
+    message: 'This component needs an icon font. Use the equivalent in src/components.',
   },
   { name: 'react-native', importNames: ['Alert'], message: 'Use Dialog or useToast.' },
+];
+
+const restrictedProps = [
+  {
+    selector: 'JSXOpeningElement[name.name="FlashList"] > JSXAttribute[name.name="keyExtractor"]',
+    message: 'With keys, FlashList 2.0.2 can throw when data shrinks after scrolling.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'React Native maps aria-live on View only. Use accessibilityLiveRegion.',
+  },
 ];
 
 module.exports = defineConfig([
@@ -98,6 +109,7 @@ module.exports = defineConfig([
         { zones: [...layerZones, ...screenZones, deviceServiceZone] },
       ],
       '@typescript-eslint/no-restricted-imports': ['error', { paths: restrictedImports }],
+      'no-restricted-syntax': ['error', ...restrictedProps],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'fetch'],
     },
   },

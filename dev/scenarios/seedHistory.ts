@@ -5,6 +5,7 @@ import { DEFAULT_PHOTO_DIRECTORY, getPhotoFilePaths } from '@/lib/checkIns/photo
 import type { CheckIn } from '@/lib/checkIns/types';
 import { addDays, getDayDifference, type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import { toLocalDateTime } from '@/lib/date/localTime';
+import { floorToSlot } from '@/lib/schedule/blockInput';
 import { expandTemplates } from '@/lib/schedule/recurrence';
 import { getOccurrenceStatus, hasEnded, hasStarted } from '@/lib/schedule/status';
 import type { BlockOccurrence, BlockTemplate } from '@/lib/schedule/types';
@@ -18,6 +19,7 @@ import type { FakeRandom } from '../fakes/FakeRandom';
 import { GENERIC_REFLECTIONS, type HistoryProfile, type SampleSeries } from './profiles';
 
 const RECENT_DAY_COUNT = 21;
+const SHORTENED_BLOCK_RATE = 0.5;
 const TEXT_ONLY_RATE = 0.03;
 
 export interface SeedServices extends Pick<Services, 'clock' | 'database'> {
@@ -111,6 +113,12 @@ export async function seedHistory(
       : random.getFraction() < series.completionRate;
   }
 
+  /** Shortens some earlier blocks, so that heatmaps have several shades. */
+  function pickEndMin({ date, startMin, endMin }: BlockOccurrence): number {
+    if (date === today || random.getFraction() >= SHORTENED_BLOCK_RATE) return endMin;
+    return endMin - floorToSlot(random.getFraction() * (endMin - startMin));
+  }
+
   await database.runTransaction(async (executor) => {
     for (const series of profile.series) {
       const task = buildTask(random.createUuid(), series, startDate);
@@ -118,6 +126,7 @@ export async function seedHistory(
       const occurrences = expandTemplates([template], { startDate, endDate: today }, []).map(
         (occurrence): BlockOccurrence => ({
           ...occurrence,
+          endMin: pickEndMin(occurrence),
           status: shouldCheckIn(series, occurrence) ? 'done' : getOccurrenceStatus(occurrence, now),
         }),
       );

@@ -1,8 +1,8 @@
 import { upsertRows } from '@/database/tables';
-import { AppError } from '@/lib/errors/AppError';
-import { findTask } from '@/lib/tasks/sql';
 import type { Task } from '@/lib/tasks/types';
 import type { Services } from '@/services';
+
+import { getTask } from './shared/getTask';
 
 export interface SetGoalPinnedRequest {
   taskId: string;
@@ -16,9 +16,7 @@ export function setGoalPinned(
   { taskId, isGoal, pinnedAt }: SetGoalPinnedRequest,
 ): Promise<Task> {
   return services.database.runTransaction(async (executor) => {
-    const task = await findTask(executor, taskId);
-    if (!task) throw new AppError({ code: 'task_not_found' }, `task ${taskId} does not exist`);
-
+    const task = await getTask(executor, taskId);
     const goalPinnedAt = isGoal ? (pinnedAt ?? services.clock.getNow().toISOString()) : null;
     const updatedTask = { ...task, isGoal, goalPinnedAt };
     await upsertRows(executor, 'Task', [updatedTask]);

@@ -101,7 +101,7 @@ export function Calendar({
       <View style={styles.row}>
         {BACKWARD_BUTTONS.map(renderNavigationButton)}
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="bodyStrong"
           isCentered
           maxFontSizeMultiplier={1.4}

@@ -51,7 +51,12 @@ export function DateRangeSheet({
           }
         />
       </ScrollView>
-      <Text aria-live="polite" variant="bodyMedium" color="onSurfaceVariant" isCentered>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="bodyMedium"
+        color="onSurfaceVariant"
+        isCentered
+      >
         {range
           ? `${formatDateRange(range)} · ${formatCount(countDays(range), 'day')}`
           : 'Tap the first day, then the last.'}

@@ -5,7 +5,7 @@ import { Text } from './Text';
 export function FieldError({ message }: { message?: string }): ReactNode {
   if (message === undefined) return null;
   return (
-    <Text aria-live="polite" variant="caption" color="error">
+    <Text accessibilityLiveRegion="polite" variant="caption" color="error">
       {message}
     </Text>
   );

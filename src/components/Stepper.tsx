@@ -31,7 +31,7 @@ export function Stepper({
     <Text
       variant="bodyStrong"
       isCentered
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       maxFontSizeMultiplier={1.3}
       style={styles.valueText}
     >

@@ -1,5 +1,5 @@
 import { type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
-import { resolveMendedDays } from '@/lib/streaks/mending';
+import { getMendableDate } from '@/lib/streaks/mending';
 import { listAdjacentStreakDays } from '@/lib/streaks/sql';
 import type { TaskDate } from '@/lib/streaks/types';
 import type { SqlExecutor } from '@/services/Database';
@@ -10,9 +10,5 @@ export async function findMendableDate(
   { taskId, date }: TaskDate,
 ): Promise<LocalDate | null> {
   const adjacentDays = await listAdjacentStreakDays(executor, taskId, toSingleDateRange(date));
-  const earlierDays = adjacentDays.filter((day) => day.date < date);
-  const previousDay = earlierDays.at(-1);
-  const resolvedDay = resolveMendedDays([...earlierDays, { taskId, date, state: 'done' }]).at(-2);
-  const wouldMend = previousDay?.state === 'missed' && resolvedDay?.state === 'mended';
-  return wouldMend ? previousDay.date : null;
+  return getMendableDate(adjacentDays.filter((day) => day.date < date)) ?? null;
 }

@@ -9,7 +9,12 @@ export function Notice({ text }: { text: string }): ReactNode {
   return (
     <View style={styles.notice}>
       <Icon icon={Info} color="primary" size={18} />
-      <Text aria-live="polite" variant="caption" color="onSurfaceVariant" style={styles.text}>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        color="onSurfaceVariant"
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>

@@ -73,7 +73,7 @@ export function AppSelector({ apps }: { apps: InstalledApp[] }): ReactNode {
         contentContainerStyle={styles.list}
       />
       <View style={[styles.footer, { paddingBottom }]}>
-        <Text aria-live="polite" variant="bodyMedium" style={styles.count}>
+        <Text accessibilityLiveRegion="polite" variant="bodyMedium" style={styles.count}>
           {tokens.length === 0 ? 'No apps chosen' : `${formatCount(tokens.length, 'app')} chosen`}
         </Text>
         <Button label="Done" onPress={navigateBack} style={styles.doneButton} />

@@ -28,7 +28,6 @@ export function CheckInList({
   return (
     <FlashList
       data={data?.pages.flat()}
-      keyExtractor={(checkIn) => checkIn.id}
       renderItem={({ item }) => (
         <View style={styles.row}>
           <CheckInRow checkIn={item} />

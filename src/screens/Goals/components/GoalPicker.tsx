@@ -52,7 +52,6 @@ export function GoalPicker({ onClose }: { onClose: () => void }): ReactNode {
   if (unpinnedTasks.length === 0) {
     return (
       <ScrollView alwaysBounceVertical={false}>
-        {' '}
         <EmptyState
           {...(tasksQuery.data.length === 0 ? NO_TASKS_CONTENT : ALL_PINNED_CONTENT)}
           action={{ label: 'Plan a block', onPress: openBlockEditor }}

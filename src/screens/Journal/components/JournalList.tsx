@@ -55,7 +55,6 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
     <FlashList
       ref={listRef}
       data={checkIns}
-      // Rows are keyed by index: with ids, FlashList 2.0.2 can throw when a search shortens `data`.
       renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState

@@ -1,4 +1,4 @@
-import { commitOccurrences, commitScheduleChange } from '@/commands/shared/commitScheduleChange';
+import { commitOccurrences, commitScheduleChange } from '@/commands/common/commitScheduleChange';
 import { toLocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { floorToSlot } from '@/lib/schedule/blockInput';

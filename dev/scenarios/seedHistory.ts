@@ -1,4 +1,4 @@
-import { updateDerivedState } from '@/commands/shared/updateDerivedState';
+import { updateDerivedState } from '@/commands/common/updateDerivedState';
 import { setMetadata } from '@/database/metadata';
 import { insertRows } from '@/database/tables';
 import { DEFAULT_PHOTO_DIRECTORY, getPhotoFilePaths } from '@/lib/checkIns/photoFiles';

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 
 import { cancelDateRange } from '@/commands/cancelDateRange';
+import type { UndoableChange } from '@/commands/common/runUndoableChange';
 import { copyOccurrences } from '@/commands/copyOccurrences';
 import { deleteBlock } from '@/commands/deleteBlock';
 import { deleteTask } from '@/commands/deleteTask';
@@ -9,7 +10,6 @@ import { duplicateOccurrence } from '@/commands/duplicateOccurrence';
 import { moveOccurrence } from '@/commands/moveOccurrence';
 import { restoreDateRange } from '@/commands/restoreDateRange';
 import { saveBlock } from '@/commands/saveBlock';
-import type { UndoableChange } from '@/commands/shared/runUndoableChange';
 import { shiftRemainingOccurrences } from '@/commands/shiftRemainingOccurrences';
 import { addDays, toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';

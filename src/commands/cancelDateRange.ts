@@ -2,9 +2,9 @@ import { type DateRange, listDates } from '@/lib/date/localDate';
 import { listDayOffDates, listStoredOccurrences } from '@/lib/schedule/sql';
 import type { Services } from '@/services';
 
-import { commitScheduleChange } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { assertDateIsEditable } from './shared/scheduleGuards';
+import { commitScheduleChange } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { assertDateIsEditable } from './common/scheduleGuards';
 
 /** Marks each date in `range` as a day off and cancels its blocks, except those that are done. */
 export function cancelDateRange(services: Services, range: DateRange): Promise<UndoableChange> {

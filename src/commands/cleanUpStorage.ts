@@ -3,9 +3,9 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { getMetadata } from '@/database/metadata';
 import type { Services } from '@/services';
 
-import { deleteAllMarkedFiles } from './shared/pendingFileDeletions';
-import { purgeReplacedData } from './shared/replaceAllData';
-import { runCleanup } from './shared/runCleanup';
+import { deleteAllMarkedFiles } from './common/pendingFileDeletions';
+import { purgeReplacedData } from './common/replaceAllData';
+import { runCleanup } from './common/runCleanup';
 
 /** How long an exported archive stays readable for an app that uploads it in the background. */
 const SHARED_ARCHIVE_RETENTION_HOURS = 24;

@@ -8,9 +8,9 @@ import { createSingleBlock, type SingleBlock, toInsertion } from '@/lib/schedule
 import { isDayOff } from '@/lib/schedule/sql';
 import type { Services } from '@/services';
 
-import { commitScheduleChange } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { assertDateIsEditable } from './shared/scheduleGuards';
+import { commitScheduleChange } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { assertDateIsEditable } from './common/scheduleGuards';
 
 export interface CopyOccurrencesRequest {
   sourceDate: LocalDate;

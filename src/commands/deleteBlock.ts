@@ -3,10 +3,10 @@ import { cancelOccurrence, removeSeriesTail } from '@/lib/schedule/seriesChanges
 import type { EditScope } from '@/lib/schedule/types';
 import type { Services } from '@/services';
 
-import { commitOccurrences, commitScheduleChange } from './shared/commitScheduleChange';
-import { readSeriesRows } from './shared/readSeriesRows';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { getEditableBlock } from './shared/scheduleGuards';
+import { commitOccurrences, commitScheduleChange } from './common/commitScheduleChange';
+import { readSeriesRows } from './common/readSeriesRows';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { getEditableBlock } from './common/scheduleGuards';
 
 export interface DeleteBlockRequest {
   occurrenceId: string;

@@ -13,9 +13,9 @@ import { insertRows } from '@/database/tables';
 import type { BlockInput } from '@/lib/schedule/blockInput';
 import type { EditScope } from '@/lib/schedule/types';
 
+import { deleteAllMarkedFiles } from './common/pendingFileDeletions';
 import { deleteTask } from './deleteTask';
 import { saveBlock } from './saveBlock';
-import { deleteAllMarkedFiles } from './shared/pendingFileDeletions';
 
 const TODAY = '2027-02-01';
 

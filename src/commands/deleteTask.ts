@@ -13,9 +13,9 @@ import type { Task } from '@/lib/tasks/types';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
-import { getTask } from './shared/getTask';
-import { deleteMarkedFiles, markFilesForDeletion } from './shared/pendingFileDeletions';
-import { updateDerivedState } from './shared/updateDerivedState';
+import { getTask } from './common/getTask';
+import { deleteMarkedFiles, markFilesForDeletion } from './common/pendingFileDeletions';
+import { updateDerivedState } from './common/updateDerivedState';
 
 /**
  * Makes `occurrence` the single block of the new series `seriesId`, so that editing it cannot reach

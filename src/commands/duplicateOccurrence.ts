@@ -5,9 +5,9 @@ import { listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
 import { createSingleBlock, toInsertion } from '@/lib/schedule/singleBlocks';
 import type { Services } from '@/services';
 
-import { commitScheduleChange } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { assertNotDayOff, getEditableBlock } from './shared/scheduleGuards';
+import { commitScheduleChange } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { assertNotDayOff, getEditableBlock } from './common/scheduleGuards';
 
 /** Copies a block into the first free range of its date that follows both it and the clock. */
 export function duplicateOccurrence(

@@ -10,7 +10,7 @@ import type { Settings } from '@/lib/settings';
 import type { Services } from '@/services';
 import type { ProgressListener } from '@/services/Archiver';
 
-import { runCleanup } from './shared/runCleanup';
+import { runCleanup } from './common/runCleanup';
 
 export interface ExportRequest {
   onProgress: ProgressListener;

@@ -3,9 +3,9 @@ import { AppError } from '@/lib/errors/AppError';
 import { isValidTimeRange } from '@/lib/schedule/blockInput';
 import type { Services } from '@/services';
 
-import { commitOccurrences } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { assertNotDone, getEditableBlock } from './shared/scheduleGuards';
+import { commitOccurrences } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { assertNotDone, getEditableBlock } from './common/scheduleGuards';
 
 export interface MoveOccurrenceRequest extends TimeRange {
   occurrenceId: string;

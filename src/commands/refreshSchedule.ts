@@ -4,7 +4,7 @@ import { generateOccurrences } from '@/lib/schedule/occurrences';
 import type { Settings } from '@/lib/settings';
 import type { Services } from '@/services';
 
-import { updateDerivedState } from './shared/updateDerivedState';
+import { updateDerivedState } from './common/updateDerivedState';
 
 export interface RefreshResult {
   didChangeData: boolean;

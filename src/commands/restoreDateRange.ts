@@ -2,9 +2,9 @@ import type { DateRange } from '@/lib/date/localDate';
 import { listDayOffDates, listStoredOccurrences } from '@/lib/schedule/sql';
 import type { Services } from '@/services';
 
-import { commitScheduleChange } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
-import { assertDateIsEditable } from './shared/scheduleGuards';
+import { commitScheduleChange } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
+import { assertDateIsEditable } from './common/scheduleGuards';
 
 /** Removes the days off in `range` and restores the blocks that they cancelled. */
 export function restoreDateRange(services: Services, range: DateRange): Promise<UndoableChange> {

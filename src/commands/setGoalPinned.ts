@@ -2,7 +2,7 @@ import { upsertRows } from '@/database/tables';
 import type { Task } from '@/lib/tasks/types';
 import type { Services } from '@/services';
 
-import { getTask } from './shared/getTask';
+import { getTask } from './common/getTask';
 
 export interface SetGoalPinnedRequest {
   taskId: string;

@@ -3,8 +3,8 @@ import { listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
 import { planShift } from '@/lib/schedule/shift';
 import type { Services } from '@/services';
 
-import { commitOccurrences } from './shared/commitScheduleChange';
-import { runUndoableChange, type UndoableChange } from './shared/runUndoableChange';
+import { commitOccurrences } from './common/commitScheduleChange';
+import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
 
 /** Moves all of today's remaining blocks later by `shiftMinutes`, or none of them. */
 export function shiftRemainingOccurrences(

@@ -3,8 +3,8 @@ import { AppError } from '@/lib/errors/AppError';
 import { getScheduleFingerprint } from '@/lib/schedule/fingerprint';
 import type { Services } from '@/services';
 
-import { commitScheduleChange, type CommittedScheduleChange } from './shared/commitScheduleChange';
-import type { UndoableChange } from './shared/runUndoableChange';
+import { commitScheduleChange, type CommittedScheduleChange } from './common/commitScheduleChange';
+import type { UndoableChange } from './common/runUndoableChange';
 
 /** Restores the rows that `change` replaced, provided that nothing has changed since. */
 export function undoScheduleChange(

@@ -7,7 +7,7 @@ import { cleanText, countCodePoints, toCaseFoldedKey } from '@/lib/text';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
-import { getTask } from './shared/getTask';
+import { getTask } from './common/getTask';
 
 export interface UpdateTaskRequest extends Pick<Task, 'name' | 'color'> {
   taskId: string;

@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER, MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE } from '@/theme';
 
+import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, exitButton = 'back', children }: StackHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton {...EXIT_BUTTONS[exitButton]} onPress={navigateBack} />
       <View style={styles.title}>
         {title !== undefined && (
@@ -33,18 +34,11 @@ export function StackHeader({ title, exitButton = 'back', children }: StackHeade
         )}
       </View>
       <View style={styles.action}>{children}</View>
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: 56,
-    paddingHorizontal: GUTTER,
-  },
   title: { flex: 1 },
   action: { width: MIN_TOUCH_SIZE },
 });

@@ -1,14 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { GUTTER } from '@/theme';
-
+import { HeaderRow } from './HeaderRow';
 import { Text } from './Text';
 
 /** The large title of a tab; `children` are its trailing actions. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <Text
         role="heading"
         variant="titleLarge"
@@ -19,17 +18,10 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
         {title}
       </Text>
       {children}
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: 56,
-    paddingHorizontal: GUTTER,
-  },
   title: { flex: 1 },
 });

@@ -14,7 +14,7 @@ const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar and a screen's footer button. */
 const BASE_BOTTOM_OFFSET = 84;
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

@@ -1,4 +1,4 @@
-import type { UndoableChange } from '@/commands/shared/runUndoableChange';
+import type { UndoableChange } from '@/commands/common/runUndoableChange';
 import { useUndoScheduleChangeMutation } from '@/store/endpoints/replanning';
 
 import { useToast } from './Toast';

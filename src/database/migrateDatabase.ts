@@ -5,8 +5,6 @@ import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 /** The entry at index N upgrades version N to N + 1. A released entry is never edited. */
 const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
-
 export class UnsupportedSchemaVersionError extends Error {}
 
 export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -1,16 +1,16 @@
 import { createPersistoid } from 'redux-persist';
 
-import type { DataReplacement } from '@/commands/shared/replaceAllData';
-import { runCleanup } from '@/commands/shared/runCleanup';
+import type { DataReplacement } from '@/commands/common/replaceAllData';
+import { runCleanup } from '@/commands/common/runCleanup';
 import { setMetadata } from '@/database/metadata';
 import type { Settings } from '@/lib/settings';
 import type { SettingsStorage } from '@/services/SettingsStorage';
 
-import type { AppThunk } from './createRuntime';
 import { refreshApp } from './refreshApp';
 import { setPhotoDirectory } from './slices/environment';
 import { settingsSlice, updateSettings } from './slices/settings';
 import { setSelectedDate } from './slices/timetable';
+import type { AppThunk } from './types';
 
 /** Unlike the store's own persistor, rejects when the write fails. */
 async function writeSettings(storage: SettingsStorage, settings: Settings): Promise<void> {

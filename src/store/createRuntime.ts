@@ -3,15 +3,10 @@ import {
   configureStore,
   createListenerMiddleware,
   type Middleware,
-  type Store,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
 } from '@reduxjs/toolkit';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import { createDatabase } from '@/database/createDatabase';
-import type { Settings } from '@/lib/settings';
 import type { PlatformServices, Services } from '@/services';
 
 import { api } from './api';
@@ -20,18 +15,7 @@ import { blockerSlice } from './slices/blocker';
 import { environmentSlice } from './slices/environment';
 import { settingsSlice } from './slices/settings';
 import { timetableSlice } from './slices/timetable';
-
-export interface RootState {
-  api: ReturnType<typeof api.reducer>;
-  blocker: ReturnType<typeof blockerSlice.reducer>;
-  environment: ReturnType<typeof environmentSlice.reducer>;
-  settings: Settings;
-  timetable: ReturnType<typeof timetableSlice.reducer>;
-}
-
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+import type { AppStore, RootState } from './types';
 
 export interface AppRuntime {
   services: Services;

@@ -8,11 +8,11 @@ import { seedPianoCheckIn } from '@dev/testing/seedPianoCheckIn';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 
-import type { AppDispatch } from './createRuntime';
 import { backupApi } from './endpoints/backup';
 import { checkInsApi } from './endpoints/checkIns';
 import { tasksApi } from './endpoints/tasks';
 import { updateSettings } from './slices/settings';
+import type { AppDispatch } from './types';
 
 type Operation = (dispatch: AppDispatch, services: TestServices) => Promise<{ error?: unknown }>;
 

@@ -6,7 +6,7 @@ import { type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import type { Settings } from '@/lib/settings';
 import type { Services } from '@/services';
 
-import type { AppDispatch, RootState } from './createRuntime';
+import type { AppDispatch, RootState } from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

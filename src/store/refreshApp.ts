@@ -1,9 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { api } from './api';
-import type { AppThunk } from './createRuntime';
 import { scheduleApi } from './endpoints/schedule';
 import { setNowMs } from './slices/environment';
+import type { AppThunk } from './types';
 
 export const appResumed = createAction('app/resumed');
 

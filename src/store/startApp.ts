@@ -1,5 +1,5 @@
 import { cleanUpStorage } from '@/commands/cleanUpStorage';
-import { getPendingSettings } from '@/commands/shared/replaceAllData';
+import { getPendingSettings } from '@/commands/common/replaceAllData';
 import { migrateDatabase } from '@/database/migrateDatabase';
 import { getPhotoDirectory } from '@/lib/checkIns/photoFiles';
 

@@ -6,8 +6,8 @@ import { updateStreakDays } from '@/lib/streaks/updateStreakDays';
 import type { Services } from '@/services';
 import type { ProgressListener } from '@/services/Archiver';
 
-import { unmarkFilesForDeletion } from '../shared/pendingFileDeletions';
-import { type DataReplacement, replaceAllData } from '../shared/replaceAllData';
+import { unmarkFilesForDeletion } from '../common/pendingFileDeletions';
+import { type DataReplacement, replaceAllData } from '../common/replaceAllData';
 import { discardImport, type StagedImport } from './stagedImport';
 
 export interface CommitImportRequest {

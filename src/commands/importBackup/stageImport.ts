@@ -13,8 +13,8 @@ import type { Services } from '@/services';
 import type { ProgressListener } from '@/services/Archiver';
 import type { PickedDocument } from '@/services/DocumentPicker';
 
-import { markFilesForDeletion } from '../shared/pendingFileDeletions';
-import { runCleanup } from '../shared/runCleanup';
+import { markFilesForDeletion } from '../common/pendingFileDeletions';
+import { runCleanup } from '../common/runCleanup';
 import { reconcilePhotos } from './reconcilePhotos';
 import {
   discardImport,

@@ -2,8 +2,8 @@ import type { DataSummary } from '@/lib/backup/dataSummary';
 import { getTopLevelDirectory } from '@/lib/backup/photoDirectories';
 import type { Services } from '@/services';
 
-import { deleteMarkedFiles, listMarkedFiles } from '../shared/pendingFileDeletions';
-import { runCleanup } from '../shared/runCleanup';
+import { deleteMarkedFiles, listMarkedFiles } from '../common/pendingFileDeletions';
+import { runCleanup } from '../common/runCleanup';
 
 /** Both directories are marked for deletion until the import commits. */
 export interface StagingDirectories {

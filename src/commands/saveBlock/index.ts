@@ -9,7 +9,7 @@ import { deleteTaskIfUnused } from '@/lib/tasks/sql';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
-import { getEditableBlock } from '../shared/scheduleGuards';
+import { getEditableBlock } from '../common/scheduleGuards';
 import { type BlockWrite, writeOccurrence, writeSeries } from './writeBlock';
 
 interface EditTarget {

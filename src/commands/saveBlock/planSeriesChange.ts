@@ -18,7 +18,7 @@ import { findLastStoredDate, listDayOffDates, listRecurringTemplates } from '@/l
 import type { BlockOccurrence, BlockTemplate, ScheduleChange } from '@/lib/schedule/types';
 import type { SqlExecutor } from '@/services/Database';
 
-import { readSeriesRows } from '../shared/readSeriesRows';
+import { readSeriesRows } from '../common/readSeriesRows';
 
 interface SeriesPlan {
   change: ScheduleChange;

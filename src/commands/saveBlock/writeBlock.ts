@@ -8,8 +8,8 @@ import type { BlockFields, ScheduledBlock } from '@/lib/schedule/types';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
-import { commitOccurrences, commitScheduleChange } from '../shared/commitScheduleChange';
-import { assertDateIsEditable, assertNotDayOff, assertNotDone } from '../shared/scheduleGuards';
+import { commitOccurrences, commitScheduleChange } from '../common/commitScheduleChange';
+import { assertDateIsEditable, assertNotDayOff, assertNotDone } from '../common/scheduleGuards';
 import { planSeriesChange } from './planSeriesChange';
 import { saveTask } from './saveTask';
 

@@ -8,7 +8,7 @@ import {
   deleteMarkedFiles,
   markFilesForDeletion,
   unmarkFilesForDeletion,
-} from '../shared/pendingFileDeletions';
+} from '../common/pendingFileDeletions';
 import { insertCheckIn, type SaveCheckInResult } from './insertCheckIn';
 import { type PhotoInput, writePhotoFiles } from './writePhotoFiles';
 

@@ -8,8 +8,8 @@ import { findPreviousStreakDay, getStreakLength } from '@/lib/streaks/sql';
 import { toCaseFoldedKey } from '@/lib/text';
 import type { SqlExecutor } from '@/services/Database';
 
-import { getScheduledBlock } from '../shared/scheduleGuards';
-import { updateDerivedState } from '../shared/updateDerivedState';
+import { getScheduledBlock } from '../common/scheduleGuards';
+import { updateDerivedState } from '../common/updateDerivedState';
 
 export interface SaveCheckInResult {
   checkIn: CheckIn;

@@ -10,8 +10,8 @@ import {
 import { findMendableDate } from '@/lib/checkIns/findMendableDate';
 import { getErrorDetail } from '@/lib/errors/AppError';
 
+import { deleteAllMarkedFiles } from '../common/pendingFileDeletions';
 import { deleteBlock } from '../deleteBlock';
-import { deleteAllMarkedFiles } from '../shared/pendingFileDeletions';
 import { saveCheckIn, type SaveCheckInRequest } from '.';
 
 const DATE = '2027-02-10';

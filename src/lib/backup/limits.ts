@@ -1,7 +1,7 @@
 import { createBackupError } from './refusals';
 
-export const MAX_JSON_BYTE_COUNT = 128_000_000;
-export const MAX_ENTRY_COUNT = 500_000;
+const MAX_JSON_BYTE_COUNT = 128_000_000;
+const MAX_ENTRY_COUNT = 500_000;
 
 /** Covers zip headers and partly filled disk blocks. */
 const SPACE_OVERHEAD_RATIO = 1.05;

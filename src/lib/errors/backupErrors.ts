@@ -7,7 +7,7 @@ export type DataProblem =
   | { type: 'missing_reference'; field: string; referencedTable: string }
   | { type: 'overlap'; date: LocalDate };
 
-export interface RowLocation {
+interface RowLocation {
   tableName: string;
   /** Starts at 1. */
   rowNumber: number;

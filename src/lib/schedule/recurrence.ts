@@ -23,7 +23,7 @@ export function parseOccurrenceId(occurrenceId: string): { seriesId: string; dat
   return { date: occurrenceId.slice(0, 10), seriesId: occurrenceId.slice(11) };
 }
 
-export function matchesDate(rule: RecurrenceRule, date: LocalDate): boolean {
+function matchesDate(rule: RecurrenceRule, date: LocalDate): boolean {
   if (date < rule.startDate || (rule.endDate !== null && date > rule.endDate)) return false;
   switch (rule.recurrence) {
     case 'none':

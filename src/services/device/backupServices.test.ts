@@ -181,8 +181,15 @@ describe('DocumentPicker', () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
 
     expect(await createDocumentPicker().pickArchive()).toEqual({ uri: asset.uri, byteCount: 9 });
+  });
+
+  it('requests a copy only on Android, where the picker makes none', async () => {
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+    await createDocumentPicker().pickArchive();
+
     expect(getDocumentAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ copyToCacheDirectory: true }),
+      expect.objectContaining({ copyToCacheDirectory: Platform.OS === 'android' }),
     );
   });
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../DocumentPicker';
 
@@ -14,9 +15,10 @@ export function createDocumentPicker(): DocumentPicker {
   return {
     async pickArchive() {
       // Without the copy, Android returns a content URI, which the zip library cannot open.
+      // iOS always returns a copy, and a second one would leave the first undeleted.
       const result = await getDocumentAsync({
         type: ZIP_MIME_TYPES,
-        copyToCacheDirectory: true,
+        copyToCacheDirectory: Platform.OS === 'android',
         base64: false,
       });
       const asset = result.assets?.[0];

@@ -1,9 +1,9 @@
+import type { DataReplacement } from '@/commands/common/replaceAllData';
 import { deleteAllData } from '@/commands/deleteAllData';
 import { exportBackup } from '@/commands/exportBackup';
 import { commitImport } from '@/commands/importBackup/commitImport';
 import { discardImport } from '@/commands/importBackup/stagedImport';
 import { stageImport } from '@/commands/importBackup/stageImport';
-import type { DataReplacement } from '@/commands/shared/replaceAllData';
 import { type DataSummary, getStoredDataSummary } from '@/lib/backup/dataSummary';
 import { type ExportStatus, getExportStatus } from '@/lib/backup/exportStatus';
 import type { Services } from '@/services';
@@ -11,7 +11,7 @@ import type { PickedDocument } from '@/services/DocumentPicker';
 
 import { api, createQueryFn, createReadFn, TAG_TYPES } from '../api';
 import { applyReplacement } from '../applyReplacement';
-import type { AppDispatch } from '../createRuntime';
+import type { AppDispatch } from '../types';
 
 /** Adapts a command that replaces all data to a `queryFn` that also updates the store. */
 function createReplacementFn<Argument>(

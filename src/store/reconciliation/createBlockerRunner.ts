@@ -5,9 +5,9 @@ import { isWatcherNeeded } from '@/lib/blocking/status';
 import type { BlockerSchedule, BlockerStatus } from '@/lib/blocking/types';
 import type { Services } from '@/services';
 
-import type { AppStore } from '../createRuntime';
 import { refreshApp } from '../refreshApp';
 import { setBlockerStatus } from '../slices/blocker';
+import type { AppStore } from '../types';
 import { type CoalescingRunner, createCoalescingRunner } from './createCoalescingRunner';
 
 interface BlockerRunner extends CoalescingRunner {

@@ -5,10 +5,10 @@ import { reconcileNotifications } from '@/commands/reconcileNotifications';
 import type { Services } from '@/services';
 
 import { api } from '../api';
-import type { AppStore, RootState } from '../createRuntime';
 import { scheduleApi } from '../endpoints/schedule';
 import { appResumed } from '../refreshApp';
 import { setNowMs } from '../slices/environment';
+import type { AppStore, RootState } from '../types';
 import { createBlockerRunner } from './createBlockerRunner';
 import { createCoalescingRunner } from './createCoalescingRunner';
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -18,7 +17,7 @@ import { GoalPicker } from './components/GoalPicker';
 import { GoalsEmptyState } from './components/GoalsEmptyState';
 
 export function GoalsScreen(): ReactNode {
-  const goalsQuery = useListGoalsQuery(useToday(), { skip: !useIsFocused() });
+  const goalsQuery = useListGoalsQuery(useToday());
   const paddingBottom = useTabBarInset();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

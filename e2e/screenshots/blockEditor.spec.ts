@@ -49,6 +49,6 @@ test('save prompts', async ({ page }) => {
 
 test('deleted block', async ({ page }) => {
   await page.goto('/block-editor?scenario=empty&occurrenceId=deleted');
-  await page.getByText('This block is gone').waitFor();
+  await page.getByText('This block has gone').waitFor();
   await captureState(page, 'editor-deleted');
 });

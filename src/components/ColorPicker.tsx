@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { TASK_COLORS } from '@/lib/tasks/colors';
@@ -19,15 +19,17 @@ interface ColorPickerProps {
 
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
-  const selectedIndex = TASK_COLORS.findIndex(({ hex }) => hex === value);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const isSelectionAtEnd =
+    TASK_COLORS.findIndex(({ hex }) => hex === value) >= VISIBLE_SWATCH_COUNT;
 
-  function scrollToSelection(): void {
-    const x = Math.max(0, selectedIndex - VISIBLE_SWATCH_COUNT + 1) * MIN_TOUCH_SIZE;
-    scrollRef.current?.scrollTo({ x, animated: false });
-  }
+  useEffect(() => {
+    const x = isSelectionAtEnd ? TASK_COLORS.length * MIN_TOUCH_SIZE : 0;
+    if (isLaidOut) scrollRef.current?.scrollTo({ x });
+  }, [isLaidOut, isSelectionAtEnd]);
 
   return (
-    <ChipRow ref={scrollRef} onContentSizeChange={scrollToSelection}>
+    <ChipRow ref={scrollRef} onContentSizeChange={() => setIsLaidOut(true)}>
       <View role="radiogroup" aria-label="Colour" style={styles.group}>
         {TASK_COLORS.map(({ name, hex }) => (
           <Touchable

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LARGE_FONT_SCALE } from '@/theme';
 import type { ColorToken } from '@/theme/palettes';
 
 import { Icon } from './Icon';
@@ -54,11 +55,13 @@ interface ButtonRowProps extends Omit<ListRowProps, 'children'> {
 /** A row that opens a screen, sheet or dialog. */
 export function ButtonRow({ value, disabled, onPress, ...rowProps }: ButtonRowProps): ReactNode {
   const accessibleName = [rowProps.label, value, rowProps.description].filter(Boolean).join(', ');
+  const isValueBelow = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const lines = [isValueBelow && value, rowProps.description].filter(Boolean);
 
   return (
     <Touchable aria-label={accessibleName} disabled={disabled} onPress={() => onPress()}>
-      <ListRow {...rowProps}>
-        {value !== undefined && (
+      <ListRow {...rowProps} description={lines.join('\n') || undefined}>
+        {value !== undefined && !isValueBelow && (
           <Text color="onSurfaceVariant" style={styles.value}>
             {value}
           </Text>

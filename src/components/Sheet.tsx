@@ -53,7 +53,12 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           style={[styles.sheet, { maxHeight, paddingBottom }, entryStyle]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="titleMedium" style={styles.title}>
+            <Text
+              role="heading"
+              variant="titleMedium"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />

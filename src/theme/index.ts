@@ -15,6 +15,8 @@ export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 560;
 export const TRANSITION_DURATION_MS = 220;
+/** From this system font scale up, side-by-side layouts stack or use fewer columns. */
+export const LARGE_FONT_SCALE = 1.3;
 export const RADIUS = { block: 14, field: 16, card: 20, sheet: 26, pill: 999 };
 
 export interface AppTheme extends MD3Theme {

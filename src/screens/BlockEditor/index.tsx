@@ -65,9 +65,9 @@ function ExistingBlockEditor({ occurrenceId }: { occurrenceId: string }): ReactN
       {query.data === null ? (
         <EmptyState
           icon={CalendarX}
-          title="This block is gone"
+          title="This block has gone"
           message="It is no longer on your timetable."
-          action={{ label: 'Back to Timetable', onPress: navigateBack }}
+          action={{ label: 'Go back', onPress: navigateBack }}
         />
       ) : (
         <QueryFallback query={query} />

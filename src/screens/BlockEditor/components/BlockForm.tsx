@@ -18,7 +18,7 @@ import { useServices, useSetting } from '@/store/hooks';
 
 import { useSaveFlow } from '../hooks/useSaveFlow';
 import { DeleteButton } from './DeleteButton';
-import { Notice } from './Notice';
+import { FieldHint } from './FieldHint';
 import { RecurrenceFields } from './RecurrenceFields';
 import { SaveDialog } from './SaveDialog';
 import { TaskFields } from './TaskFields';
@@ -79,7 +79,7 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
         }
       >
         {block?.status === 'done' && (
-          <Notice
+          <FieldHint
             text={`You have checked in, so this block keeps its task and times.${block.isRecurring ? ' Later days can still change.' : ''}`}
           />
         )}

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-export function Notice({ text }: { text: string }): ReactNode {
+export function FieldHint({ text }: { text: string }): ReactNode {
   return (
-    <View style={styles.notice}>
+    <View style={styles.hint}>
       <Icon icon={Info} color="primary" size={18} />
       <Text
         accessibilityLiveRegion="polite"
@@ -22,6 +22,6 @@ export function Notice({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 8, paddingHorizontal: 2 },
+  hint: { flexDirection: 'row', gap: 8, paddingHorizontal: 2 },
   text: { flex: 1 },
 });

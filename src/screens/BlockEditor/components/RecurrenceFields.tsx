@@ -13,7 +13,7 @@ import type { Recurrence } from '@/lib/schedule/types';
 
 import type { FieldGroupProps } from '../types';
 import { EndDateRow } from './EndDateRow';
-import { Notice } from './Notice';
+import { FieldHint } from './FieldHint';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const RECURRENCE_OPTIONS = [
@@ -47,7 +47,7 @@ export function RecurrenceFields({ input, invalidFields, onChange }: FieldGroupP
         <WeekdayPicker value={input.weekdays} onChange={(weekdays) => onChange({ weekdays })} />
       )}
       {invalidFields.includes('weekdays') && <FieldError message="Choose at least one day." />}
-      {firstDate > input.date && <Notice text={`Starts on ${formatDate(firstDate, 'long')}.`} />}
+      {firstDate > input.date && <FieldHint text={`Starts on ${formatDate(firstDate, 'long')}.`} />}
       {input.recurrence !== 'none' && (
         <EndDateRow
           value={input.endDate}

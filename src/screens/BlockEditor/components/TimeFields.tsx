@@ -14,7 +14,7 @@ import { getCheckInWindowState, hasEnded } from '@/lib/schedule/status';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 
 import type { FieldGroupProps } from '../types';
-import { Notice } from './Notice';
+import { FieldHint } from './FieldHint';
 import { TimeSheet } from './TimeSheet';
 
 const START_LIMITS = { min: 0, max: MINUTES_PER_DAY - SLOT_MINUTES, step: SLOT_MINUTES };
@@ -101,9 +101,11 @@ export function TimeFields({
       {invalidFields.includes('times') && (
         <FieldError message="Choose an end that differs from the start." />
       )}
-      {isOvernight(input) && <Notice text="Ends the next day, so it will be split at midnight." />}
+      {isOvernight(input) && (
+        <FieldHint text="Ends the next day, so it will be split at midnight." />
+      )}
       {hasPassed && (
-        <Notice
+        <FieldHint
           text={`This time has already passed today${willBeMissed ? ', so the block will show as missed' : ''}.`}
         />
       )}

@@ -9,13 +9,11 @@ import { Text } from '@/components/Text';
 import { ITEM_DEFS, RARITIES, type Rarity } from '@/lib/rewards/catalogue';
 import { listItemDefsByRarity, RARITY_LABELS, RARITY_WEIGHTS } from '@/lib/rewards/rarity';
 import type { OwnedItem } from '@/lib/rewards/types';
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme';
+import { GUTTER, LARGE_FONT_SCALE, MAX_CONTENT_WIDTH } from '@/theme';
 
 import { EmptyCollectionCard } from './EmptyCollectionCard';
 import { ItemTile, TILE_MARGIN } from './ItemTile';
 
-/** From this font scale up, a word of an item's name does not fit in a third of the width. */
-const TWO_COLUMN_FONT_SCALE = 1.3;
 const ART_WIDTH_RATIO = 0.66;
 
 interface ItemGridProps {
@@ -29,7 +27,7 @@ export function ItemGrid({ ownedItems, initialItemId }: ItemGridProps): ReactNod
   const [rarityFilter, setRarityFilter] = useState<Rarity | null>(null);
   const [scrollItemId, setScrollItemId] = useState(initialItemId);
 
-  const columnCount = fontScale < TWO_COLUMN_FONT_SCALE ? 3 : 2;
+  const columnCount = fontScale < LARGE_FONT_SCALE ? 3 : 2;
   const artSize = Math.round((Math.min(width, MAX_CONTENT_WIDTH) / columnCount) * ART_WIDTH_RATIO);
   const ownedItemsById = new Map(ownedItems.map((ownedItem) => [ownedItem.itemId, ownedItem]));
   const items = rarityFilter ? listItemDefsByRarity(rarityFilter) : ITEM_DEFS;

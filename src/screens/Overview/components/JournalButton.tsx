@@ -5,9 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-
-/** Above this scale, a visible label would leave too little width for the screen's title. */
-const MAX_LABELLED_FONT_SCALE = 1.3;
+import { LARGE_FONT_SCALE } from '@/theme';
 
 function openJournal(): void {
   router.navigate('/journal');
@@ -15,7 +13,7 @@ function openJournal(): void {
 
 export function JournalButton(): ReactNode {
   const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_LABELLED_FONT_SCALE) {
+  if (fontScale >= LARGE_FONT_SCALE) {
     return <IconButton label="Journal" icon={BookOpen} variant="tonal" onPress={openJournal} />;
   }
   return (

@@ -1,5 +1,6 @@
 import Gift from 'lucide-react-native/icons/gift';
 import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ButtonRow, ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
@@ -28,32 +29,38 @@ export function ChallengeTargetsRow(): ReactNode {
       />
       {isOpen && (
         <Sheet title="Challenge targets" onClose={() => setIsOpen(false)}>
-          <ListSection>
-            <ListRow label="Hours to fill">
-              <Stepper
-                label="Hours to fill"
-                value={targetHours}
-                valueText={`${targetHours} h`}
-                limits={FILL_DAY_TARGET_HOURS_LIMITS}
-                onChange={(fillDayTargetHours) => dispatch(updateSettings({ fillDayTargetHours }))}
-              />
-            </ListRow>
-            <ListRow label="Early cut-off">
-              <Stepper
-                label="Early cut-off"
-                value={cutoffMin}
-                valueText={cutoffText}
-                limits={EARLY_CUTOFF_MIN_LIMITS}
-                onChange={(earlyCutoffMin) => dispatch(updateSettings({ earlyCutoffMin }))}
-              />
-            </ListRow>
-          </ListSection>
-          <Text variant="caption" color="onSurfaceVariant" isCentered>
-            How many hours of tasks fill your day, and the time before which an early task ends.
-            Changes apply from tomorrow.
-          </Text>
+          <ScrollView contentContainerStyle={styles.content}>
+            <ListSection>
+              <ListRow label="Hours to fill">
+                <Stepper
+                  label="Hours to fill"
+                  value={targetHours}
+                  valueText={`${targetHours} h`}
+                  limits={FILL_DAY_TARGET_HOURS_LIMITS}
+                  onChange={(fillDayTargetHours) =>
+                    dispatch(updateSettings({ fillDayTargetHours }))
+                  }
+                />
+              </ListRow>
+              <ListRow label="Early cut-off">
+                <Stepper
+                  label="Early cut-off"
+                  value={cutoffMin}
+                  valueText={cutoffText}
+                  limits={EARLY_CUTOFF_MIN_LIMITS}
+                  onChange={(earlyCutoffMin) => dispatch(updateSettings({ earlyCutoffMin }))}
+                />
+              </ListRow>
+            </ListSection>
+            <Text variant="caption" color="onSurfaceVariant" isCentered>
+              How many hours of tasks fill your day, and the time before which an early task ends.
+              Changes apply from tomorrow.
+            </Text>
+          </ScrollView>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

@@ -55,10 +55,12 @@ export function BlockText({ block, height, hasBadge, isRunningTask }: BlockTextP
   );
 
   if (lineCount < 2) {
+    // The empty view starts the row, so that even the first detail can wrap out of view.
     return (
       <View style={[styles.singleLine, hasBadge && styles.besideBadge]}>
         {name}
         <View style={[getDetailRowStyle(1), styles.inlineDetails]}>
+          <View style={{ height: DETAIL_LINE_HEIGHT * fontScale }} />
           <StatusDetails {...detailProps}>{runningDetails}</StatusDetails>
         </View>
       </View>
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
   besideBadge: { marginRight: CHECK_IN_BADGE_WIDTH },
   name: { flexShrink: 1 },
   detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, overflow: 'hidden' },
-  inlineDetails: { flex: 1, justifyContent: 'flex-end', minWidth: 68 },
+  inlineDetails: { flex: 1, justifyContent: 'flex-end', minWidth: 78 },
 });

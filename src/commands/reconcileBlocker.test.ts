@@ -1,8 +1,10 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { checkInAtStart, createBlock, setClockTime } from '@dev/testing/scheduleHelpers';
 
+import { toSingleDateRange } from '@/lib/date/localDate';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
 
+import { cancelDateRange } from './cancelDateRange';
 import { reconcileBlocker } from './reconcileBlocker';
 
 const SETTINGS = { ...DEFAULT_SETTINGS, blockerEnabled: true, blockedAppTokens: ['videos'] };
@@ -72,6 +74,27 @@ it('does not lock during a task without blockApps', async () => {
   await reconcileAtTime('2027-02-01T09:30');
 
   expect(services.blocker.isBlocking()).toBe(false);
+});
+
+describe('on a day off', () => {
+  const range = toSingleDateRange('2027-02-01');
+
+  it('does not lock during a cancelled task', async () => {
+    await cancelDateRange(services, range);
+
+    await reconcileAtTime('2027-02-01T14:30');
+
+    expect(services.blocker.isBlocking()).toBe(false);
+  });
+
+  it('does not lock during a done task, which stays on the timetable', async () => {
+    await checkInAtStart(services, 'Study', '2027-02-01');
+    await cancelDateRange(services, range);
+
+    await reconcileAtTime('2027-02-01T14:30');
+
+    expect(services.blocker.isBlocking()).toBe(false);
+  });
 });
 
 it('sends the intervals that have not ended, through 14 days ahead', async () => {

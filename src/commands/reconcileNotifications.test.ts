@@ -4,6 +4,7 @@ import { checkInAtStart, createBlock, getBlock, setClockTime } from '@dev/testin
 import { FINAL_NOTICE_ID } from '@/lib/reminders/notifications';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
 
+import { cancelDateRange } from './cancelDateRange';
 import { deleteBlock } from './deleteBlock';
 import { moveOccurrence } from './moveOccurrence';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -71,6 +72,15 @@ describe('reminders', () => {
     await createBlock(services, { taskName: 'Lunch', kind: 'break', recurrence: 'daily' });
 
     expect(await runReconciliation()).toEqual([]);
+  });
+
+  it('schedules none on days off, within the horizon or beyond it', async () => {
+    await createBlock(services, { recurrence: 'daily' });
+    await runReconciliation();
+
+    await cancelDateRange(services, { startDate: '2027-02-01', endDate: '2027-02-28' });
+
+    expect((await runReconciliation())[0]?.fireAt).toEqual(new Date('2027-03-01T09:00'));
   });
 
   it('schedules none for a done block after the clock has moved back', async () => {

@@ -127,6 +127,15 @@ it('does not offer a name that only breaks use as a task', async () => {
   expect(await listSuggestedNames()).toEqual([]);
 });
 
+it('does not offer the name of a task block that is changed to a break', async () => {
+  await createBlock(services, { taskName: 'Lunch' });
+  const { id } = await getBlock(services, 'Lunch', TODAY);
+
+  await editBlock(services, id, 'occurrence', { kind: 'break' });
+
+  expect(await listSuggestedNames()).toEqual([]);
+});
+
 it('deletes a name when its only block is reassigned', async () => {
   await createBlock(services, { taskName: 'Stduy' });
 

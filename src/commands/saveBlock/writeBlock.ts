@@ -3,7 +3,7 @@ import isMatch from 'lodash/isMatch';
 import { type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import { type BlockInput, getRecurrenceRule, listInvalidFields } from '@/lib/schedule/blockInput';
-import { setTemplateTask } from '@/lib/schedule/sql';
+import { setTemplateFields } from '@/lib/schedule/sql';
 import type { BlockFields, ScheduledBlock } from '@/lib/schedule/types';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
@@ -44,8 +44,8 @@ export async function writeOccurrence(
   const fields = await resolveBlockFields(executor, services, input);
   const { blockApps, ...taskAndTimes } = fields;
   if (!isMatch(block, taskAndTimes)) assertNotDone(block);
-  // The template must stop referencing the previous task, so that a mistyped name can be deleted.
-  if (!block.isRecurring) await setTemplateTask(executor, block.templateId, fields.taskId);
+  // `listTasks` and `deleteTaskIfUnused` also read the template's taskId and kind.
+  if (!block.isRecurring) await setTemplateFields(executor, block.templateId, fields);
 
   const occurrence = {
     ...block,

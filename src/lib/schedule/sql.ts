@@ -4,7 +4,7 @@ import { deleteRows, type SqlRow, upsertRows } from '@/database/tables';
 import { type DateRange, type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import type { SqlExecutor, SqlValue } from '@/services/Database';
 
-import type { BlockOccurrence, BlockTemplate, ScheduleChange } from './types';
+import type { BlockFields, BlockOccurrence, BlockTemplate, ScheduleChange } from './types';
 
 type TemplateRow = SqlRow<Omit<BlockTemplate, 'weekdays'>> & { weekdays: string };
 
@@ -120,13 +120,16 @@ export async function isDayOff(executor: SqlExecutor, date: LocalDate): Promise<
   return (await listDayOffDates(executor, toSingleDateRange(date))).length > 0;
 }
 
-export function setTemplateTask(
+export function setTemplateFields(
   executor: SqlExecutor,
   templateId: string,
-  taskId: string,
+  { taskId, kind, startMin, endMin, blockApps }: BlockFields,
 ): Promise<void> {
-  const sql = 'UPDATE BlockTemplate SET taskId = ? WHERE id = ?';
-  return executor.runStatement(sql, [taskId, templateId]);
+  return executor.runStatement(
+    `UPDATE BlockTemplate SET taskId = ?, kind = ?, startMin = ?, endMin = ?, blockApps = ?
+     WHERE id = ?`,
+    [taskId, kind, startMin, endMin, Number(blockApps), templateId],
+  );
 }
 
 export function listIds(rows: readonly { id: string }[] = []): string[] {

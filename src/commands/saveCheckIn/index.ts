@@ -22,9 +22,7 @@ export async function saveCheckIn(
   services: Services,
   request: SaveCheckInRequest,
 ): Promise<SaveCheckInResult> {
-  const { database } = services;
-  // The window is validated against the time of the request, not the end of photo encoding.
-  const now = services.clock.getNow();
+  const { clock, database } = services;
   const reflection = cleanText(request.reflection);
   if (!isValidReflection(reflection)) {
     throw new AppError(
@@ -34,9 +32,10 @@ export async function saveCheckIn(
   }
 
   const id = services.random.createUuid();
-  const fields = { id, occurrenceId: request.occurrenceId, reflection, photoPath: null };
+  const createdAt = clock.getNow().toISOString();
+  const fields = { id, occurrenceId: request.occurrenceId, reflection, photoPath: null, createdAt };
   if (!request.photo) {
-    return database.runTransaction((executor) => insertCheckIn(executor, now, fields));
+    return database.runTransaction((executor) => insertCheckIn(executor, clock.getNow(), fields));
   }
 
   const photoPath = `${id}.jpg`;
@@ -47,7 +46,7 @@ export async function saveCheckIn(
     await writePhotoFiles(services, request.photo, pathsBySize);
     return await database.runTransaction(async (executor) => {
       await unmarkFilesForDeletion(executor, paths);
-      return insertCheckIn(executor, now, { ...fields, photoPath });
+      return insertCheckIn(executor, clock.getNow(), { ...fields, photoPath });
     });
   } catch (error) {
     await deleteMarkedFiles(services, paths);

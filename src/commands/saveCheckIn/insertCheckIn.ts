@@ -35,13 +35,14 @@ function assertCanCheckIn(occurrence: BlockOccurrence, now: Date): void {
   }
 }
 
+/** Validates the window at `fields.createdAt`, which precedes `now` by the photo's encoding time. */
 export async function insertCheckIn(
   executor: SqlExecutor,
   now: Date,
-  fields: Pick<CheckIn, 'id' | 'occurrenceId' | 'reflection' | 'photoPath'>,
+  fields: Pick<CheckIn, 'id' | 'occurrenceId' | 'reflection' | 'photoPath' | 'createdAt'>,
 ): Promise<SaveCheckInResult> {
   const block = await getScheduledBlock(executor, fields.occurrenceId);
-  assertCanCheckIn(block, now);
+  assertCanCheckIn(block, new Date(fields.createdAt));
   const { taskId, date, startMin, endMin } = block;
   const checkIn: CheckIn = {
     ...fields,
@@ -50,7 +51,6 @@ export async function insertCheckIn(
     startMin,
     minutes: endMin - startMin,
     reflectionKey: toCaseFoldedKey(fields.reflection),
-    createdAt: now.toISOString(),
   };
 
   const previousDayBefore = await findPreviousStreakDay(executor, taskId, date);

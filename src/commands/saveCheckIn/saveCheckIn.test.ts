@@ -168,6 +168,33 @@ describe('photo', () => {
   });
 });
 
+describe('with a minute tick during photo encoding', () => {
+  function submitWithTick(tickDateTime: string) {
+    jest.spyOn(services.imageProcessor, 'encodeJpeg').mockImplementationOnce(async () => {
+      await setClockTime(services, tickDateTime);
+      return createPhoto().uri;
+    });
+    return submitCheckIn({ photo: createPhoto() });
+  }
+
+  it('validates the window at the time of the request', async () => {
+    await setClockTime(services, '2027-02-11T01:00:59');
+
+    await submitWithTick('2027-02-11T01:01');
+
+    expect(await readTable(services, 'CheckIn')).toHaveLength(1);
+  });
+
+  it('does not revert the status of a block that the tick opened', async () => {
+    await createBlock(services, { date: '2027-02-11', startMin: 0, endMin: 60 });
+    await setClockTime(services, `${DATE}T23:59:59`);
+
+    await submitWithTick('2027-02-11T00:00');
+
+    expect((await getBlock(services, 'Study', '2027-02-11')).status).toBe('open');
+  });
+});
+
 describe('full disk', () => {
   it('leaves only the source file when the photo cannot be written', async () => {
     const photo = createPhoto();

@@ -2,14 +2,12 @@ import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { isValidReflection } from '@/lib/checkIns/reflection';
+import { isValidDate } from '@/lib/date/localDate';
 import { MINUTES_PER_DAY } from '@/lib/date/localTime';
 import { findItemDef } from '@/lib/rewards/catalogue';
 import { SLOT_MINUTES } from '@/lib/schedule/blockInput';
 import { isValidTaskName } from '@/lib/tasks/names';
 import { cleanText } from '@/lib/text';
-
-/** Bounds the number of days that a refresh or an all-time view iterates over. */
-const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 
 interface IntegerLimits {
   min: number;
@@ -29,15 +27,10 @@ export const timestampSchema = v.pipe(
   v.transform((text) => parseISO(text)),
   v.date(),
   v.transform((dateTime) => dateTime.toISOString()),
-  v.regex(SUPPORTED_YEAR_PATTERN),
+  v.check((timestamp) => isValidDate(timestamp.slice(0, 10))),
 );
 
-export const dateSchema = v.pipe(
-  v.string(),
-  v.regex(SUPPORTED_YEAR_PATTERN),
-  // The Date constructor moves a day that does not exist, such as 30 February, into the next month.
-  v.check((date) => new Date(date).toJSON() === `${date}T00:00:00.000Z`),
-);
+export const dateSchema = v.pipe(v.string(), v.check(isValidDate));
 
 export const minuteSchema = createIntegerSchema({
   min: 0,

@@ -62,9 +62,12 @@ it('returns the next month start from the 31st', () => {
   expect(getMonthStart('2027-01-31', 1)).toBe('2027-02-01');
 });
 
-it.each(['2027-02-30', '2027-2-1', 'tomorrow', ''])('rejects "%s" as a date', (text) => {
-  expect(isValidDate(text)).toBe(false);
-});
+it.each(['2027-02-30', '2027-2-1', '1899-12-31', '3000-01-01', '+010000-01', 'tomorrow', ''])(
+  'rejects "%s" as a date',
+  (text) => {
+    expect(isValidDate(text)).toBe(false);
+  },
+);
 
 it.each([
   [540, '24h', '09:00'],

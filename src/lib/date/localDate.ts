@@ -15,7 +15,12 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+
+/** The end of an unbounded range. The index `BlockTemplate_recurring` contains this literal. */
 export const MAX_DATE: LocalDate = '9999-12-31';
+
+/** Bounds the number of days that a refresh iterates over. */
+export const SUPPORTED_DATE_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
 
 export function toLocalDate(dateTime: Date): LocalDate {
   return lightFormat(dateTime, 'yyyy-MM-dd');
@@ -28,7 +33,9 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+/** Returns true if `text` is an existing date within `SUPPORTED_DATE_RANGE`. */
 export function isValidDate(text: string): boolean {
+  if (text < SUPPORTED_DATE_RANGE.startDate || text > SUPPORTED_DATE_RANGE.endDate) return false;
   return !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 }
 

@@ -1,6 +1,6 @@
 import { deleteRows, insertRows } from '@/database/tables';
 import { getPhotoDirectory, getPhotoFilePaths } from '@/lib/checkIns/photoFiles';
-import { createSingleDateRule, pickBlockFields, toOccurrenceId } from '@/lib/schedule/recurrence';
+import { createSingleBlock } from '@/lib/schedule/singleBlocks';
 import type { BlockOccurrence } from '@/lib/schedule/types';
 import {
   cancelOccurrencesInOtherSeries,
@@ -26,12 +26,10 @@ async function detachOccurrence(
   occurrence: BlockOccurrence,
   seriesId: string,
 ): Promise<void> {
-  const { date } = occurrence;
-  const id = toOccurrenceId(seriesId, date);
-  await insertRows(executor, 'BlockTemplate', [
-    { id: seriesId, seriesId, ...pickBlockFields(occurrence), ...createSingleDateRule(date) },
-  ]);
-  await insertRows(executor, 'BlockOccurrence', [{ ...occurrence, id, templateId: seriesId }]);
+  const singleBlock = createSingleBlock(seriesId, occurrence, occurrence.date);
+  const { id, templateId } = singleBlock.occurrence;
+  await insertRows(executor, 'BlockTemplate', [singleBlock.template]);
+  await insertRows(executor, 'BlockOccurrence', [{ ...occurrence, id, templateId }]);
   await setCheckInOccurrence(executor, occurrence.id, id);
   await deleteRows(executor, 'BlockOccurrence', 'id', [occurrence.id]);
 }

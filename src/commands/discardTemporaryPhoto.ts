@@ -1,11 +1,11 @@
 import type { Services } from '@/services';
 
+import { runCleanup } from './common/runCleanup';
+
 /** Deletes a camera or gallery file. A failure is only logged, since the OS also clears the cache. */
 export async function discardTemporaryPhoto(services: Services, uri: string | null): Promise<void> {
   if (uri === null) return;
-  try {
-    await services.fileStore.deleteTemporaryFile(uri);
-  } catch (error) {
-    services.logger.logError('discardTemporaryPhoto', error);
-  }
+  await runCleanup(services, 'discardTemporaryPhoto', () =>
+    services.fileStore.deleteTemporaryFile(uri),
+  );
 }

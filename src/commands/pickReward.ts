@@ -1,11 +1,11 @@
 import { insertRows, upsertRows } from '@/database/tables';
 import { areChallengesComplete } from '@/lib/challenges/rules';
-import { hasRewardPick, listChallenges } from '@/lib/challenges/sql';
+import { listChallenges } from '@/lib/challenges/sql';
 import { type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import type { ItemDef } from '@/lib/rewards/catalogue';
 import { drawItem } from '@/lib/rewards/drawItem';
-import { listOwnedItems } from '@/lib/rewards/sql';
+import { findRewardPick, listOwnedItems } from '@/lib/rewards/sql';
 import type { BoxIndex, OwnedItem } from '@/lib/rewards/types';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
@@ -20,7 +20,7 @@ export interface PickRewardResult {
 }
 
 async function assertRewardIsAvailable(executor: SqlExecutor, date: LocalDate): Promise<void> {
-  if (await hasRewardPick(executor, date)) {
+  if (await findRewardPick(executor, date)) {
     throw new AppError({ code: 'reward_already_picked' }, `date (${date}) has a RewardPick`);
   }
   if (!areChallengesComplete(await listChallenges(executor, date))) {

@@ -29,7 +29,7 @@ export interface AppRuntime {
 
 function createStore(services: Services, listenerMiddleware: Middleware): AppStore {
   // A rehydration timeout would replace the stored Settings with the defaults; 0 disables it.
-  const persistConfig = { key: 'settings', storage: services.settingsStorage, timeout: 0 };
+  const persistConfig = { key: settingsSlice.name, storage: services.settingsStorage, timeout: 0 };
 
   const reducer = combineReducers({
     api: api.reducer,

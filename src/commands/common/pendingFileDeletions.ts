@@ -2,6 +2,8 @@ import { deleteRows, upsertRows } from '@/database/tables';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
+import { runCleanup } from './runCleanup';
+
 // The file system has no transactions. A path is recorded while no row references its file, so a
 // process killed between a file operation and its commit leaves no orphan after the next launch.
 
@@ -20,16 +22,14 @@ export async function listMarkedFiles(executor: SqlExecutor): Promise<string[]> 
 }
 
 /** Deletes marked files. A failure is logged, and the marks stay for the next launch. */
-export async function deleteMarkedFiles(services: Services, paths: string[]): Promise<void> {
-  try {
+export function deleteMarkedFiles(services: Services, paths: string[]): Promise<void> {
+  return runCleanup(services, 'deleteMarkedFiles', async () => {
     for (const path of paths) await services.fileStore.deleteFile(path);
     await services.database.runExclusive((executor) => unmarkFilesForDeletion(executor, paths));
-  } catch (error) {
-    services.logger.logError('deleteMarkedFiles', error);
-  }
+  });
 }
 
-/** Runs at launch only: at any later time a marked file can belong to a check-in being saved. */
+/** Must not run while a check-in is being saved or an import is staged: their files are marked. */
 export async function deleteAllMarkedFiles(services: Services): Promise<void> {
   await deleteMarkedFiles(services, await services.database.runExclusive(listMarkedFiles));
 }

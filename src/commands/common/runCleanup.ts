@@ -1,6 +1,6 @@
 import type { Services } from '@/services';
 
-/** Logs a failure of `cleanup`, which the next launch repeats, instead of failing the caller. */
+/** Logs a failure of `cleanup` instead of failing the caller, whose own work has finished. */
 export async function runCleanup(
   { logger }: Services,
   operationName: string,

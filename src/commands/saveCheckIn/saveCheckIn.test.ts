@@ -7,8 +7,8 @@ import {
   setClockTime,
 } from '@dev/testing/scheduleHelpers';
 
-import { findMendableDate } from '@/lib/checkIns/findMendableDate';
 import { getErrorDetail } from '@/lib/errors/AppError';
+import { findMendableDate } from '@/lib/streaks/findMendableDate';
 
 import { deleteAllMarkedFiles } from '../common/pendingFileDeletions';
 import { deleteBlock } from '../deleteBlock';

@@ -1,8 +1,8 @@
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 
-import { insertRows, type SqlRow, TABLE_COLUMNS } from '@/database/tables';
-import type { DailyChallenge } from '@/lib/challenges/types';
+import { insertRows, TABLE_COLUMNS } from '@/database/tables';
+import { selectChallenges } from '@/lib/challenges/sql';
 import { selectOccurrences, selectTemplates } from '@/lib/schedule/sql';
 import { selectTasks } from '@/lib/tasks/sql';
 import { toCaseFoldedKey } from '@/lib/text';
@@ -15,7 +15,6 @@ import type { BackupTables } from './tableSchemas';
 const INSERT_BATCH_ROW_COUNT = 2000;
 
 export async function readBackupTables(executor: SqlExecutor): Promise<BackupTables> {
-  const challenges = await executor.getRows<SqlRow<DailyChallenge>>('SELECT * FROM DailyChallenge');
   return {
     Task: await selectTasks(executor, ''),
     BlockTemplate: await selectTemplates(executor, ''),
@@ -23,7 +22,7 @@ export async function readBackupTables(executor: SqlExecutor): Promise<BackupTab
     DayOff: await executor.getRows('SELECT * FROM DayOff'),
     CheckIn: await executor.getRows('SELECT * FROM CheckIn'),
     StreakDay: await executor.getRows('SELECT * FROM StreakDay ORDER BY taskId, date'),
-    DailyChallenge: challenges.map((row) => ({ ...row, complete: row.complete === 1 })),
+    DailyChallenge: await selectChallenges(executor, ''),
     OwnedItem: await executor.getRows('SELECT * FROM OwnedItem'),
     RewardPick: await executor.getRows('SELECT * FROM RewardPick'),
   };

@@ -1,8 +1,9 @@
 import type { LocalDate } from '@/lib/date/localDate';
+import { findRewardPick } from '@/lib/rewards/sql';
 import type { SqlExecutor } from '@/services/Database';
 
 import { areChallengesComplete } from './rules';
-import { hasRewardPick, listChallenges } from './sql';
+import { listChallenges } from './sql';
 
 export interface ChallengeSummary {
   completeCount: number;
@@ -17,6 +18,6 @@ export async function getChallengeSummary(
   const challenges = await listChallenges(executor, date);
   return {
     completeCount: challenges.filter((challenge) => challenge.complete).length,
-    isRewardAvailable: areChallengesComplete(challenges) && !(await hasRewardPick(executor, date)),
+    isRewardAvailable: areChallengesComplete(challenges) && !(await findRewardPick(executor, date)),
   };
 }

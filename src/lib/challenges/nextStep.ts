@@ -1,13 +1,8 @@
 import range from 'lodash/range';
 
-import {
-  getMinuteOfDay,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  type TimeRange,
-} from '@/lib/date/localTime';
+import { getMinuteOfDay, MINUTES_PER_DAY, type TimeRange } from '@/lib/date/localTime';
 import { floorToSlot, SLOT_MINUTES } from '@/lib/schedule/blockInput';
-import { findFreeRange } from '@/lib/schedule/freeSlots';
+import { findFreeHourOrSlot } from '@/lib/schedule/freeSlots';
 import { doRangesOverlap } from '@/lib/schedule/overlap';
 import { canCheckIn, getCheckInWindowState, hasStarted } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
@@ -47,10 +42,8 @@ function suggestBlock(
 ): NextStep {
   const startMin = floorToSlot(getMinuteOfDay(now));
   const lateRange = { startMin: getLatestEndMin(challenge), endMin: MINUTES_PER_DAY };
-  const unavailableRanges = [...blocks, lateRange];
   const timeRange =
-    findFreeRange(unavailableRanges, startMin, MINUTES_PER_HOUR) ??
-    findFreeRange(unavailableRanges, startMin, SLOT_MINUTES) ??
+    findFreeHourOrSlot([...blocks, lateRange], startMin) ??
     excludeOccupiedSlots(slots, blocks).at(-1);
   if (!timeRange) return { type: 'reschedule' };
 

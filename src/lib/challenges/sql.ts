@@ -1,49 +1,35 @@
 import type { SqlRow } from '@/database/tables';
 import { addDays, type LocalDate } from '@/lib/date/localDate';
 import { STREAK_LENGTH_SQL } from '@/lib/streaks/sql';
-import type { SqlExecutor } from '@/services/Database';
+import type { SqlExecutor, SqlValue } from '@/services/Database';
 
 import { KEEP_STREAK_MIN_LENGTH } from './rules';
-import type { DailyChallenge, DayActivity, TaskStreak } from './types';
+import type { DailyChallenge, DayActivity, QualifyingStreak } from './types';
 
-export async function listChallenges(
+export async function selectChallenges(
   executor: SqlExecutor,
-  date: LocalDate,
+  clauses: string,
+  parameters: SqlValue[] = [],
 ): Promise<DailyChallenge[]> {
-  const rows = await executor.getRows<SqlRow<DailyChallenge>>(
-    'SELECT * FROM DailyChallenge WHERE date = ? ORDER BY id',
-    [date],
-  );
+  const sql = `SELECT * FROM DailyChallenge ${clauses}`;
+  const rows = await executor.getRows<SqlRow<DailyChallenge>>(sql, parameters);
   return rows.map((row) => ({ ...row, complete: row.complete === 1 }));
 }
 
-export async function hasRewardPick(executor: SqlExecutor, date: LocalDate): Promise<boolean> {
-  const rows = await executor.getRows('SELECT 1 FROM RewardPick WHERE date = ?', [date]);
-  return rows.length > 0;
-}
-
-/** Returns true when some task enters `date` with a streak of `KEEP_STREAK_MIN_LENGTH` or more. */
-export async function hasQualifyingStreak(
-  executor: SqlExecutor,
-  date: LocalDate,
-): Promise<boolean> {
-  const rows = await executor.getRows(
-    `SELECT 1 FROM Task WHERE ${STREAK_LENGTH_SQL} >= ?2 LIMIT 1`,
-    [addDays(date, -1), KEEP_STREAK_MIN_LENGTH],
-  );
-  return rows.length > 0;
+export function listChallenges(executor: SqlExecutor, date: LocalDate): Promise<DailyChallenge[]> {
+  return selectChallenges(executor, 'WHERE date = ? ORDER BY id', [date]);
 }
 
 /** Returns the streaks of `KEEP_STREAK_MIN_LENGTH` or more before `date`, longest first. */
 export function listQualifyingStreaks(
   executor: SqlExecutor,
   date: LocalDate,
-): Promise<TaskStreak[]> {
+): Promise<QualifyingStreak[]> {
   // MATERIALIZED prevents a second evaluation of streakLength for the WHERE clause.
-  return executor.getRows<TaskStreak>(
-    `WITH TaskStreak AS MATERIALIZED (
+  return executor.getRows<QualifyingStreak>(
+    `WITH Streak AS MATERIALIZED (
        SELECT id AS taskId, name AS taskName, ${STREAK_LENGTH_SQL} AS streakLength FROM Task)
-     SELECT * FROM TaskStreak WHERE streakLength >= ?2 ORDER BY streakLength DESC, taskName`,
+     SELECT * FROM Streak WHERE streakLength >= ?2 ORDER BY streakLength DESC, taskName`,
     [addDays(date, -1), KEEP_STREAK_MIN_LENGTH],
   );
 }

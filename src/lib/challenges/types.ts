@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/lib/date/localDate';
+import type { TaskStreak } from '@/lib/streaks/types';
 
 export type ChallengeType = 'fill_day' | 'early_task' | 'keep_streak' | 'check_in_count';
 
@@ -26,8 +27,5 @@ export interface DayActivity {
   }[];
 }
 
-export interface TaskStreak {
-  taskId: string;
-  taskName: string;
-  streakLength: number;
-}
+/** A streak that is long enough to count for `keep_streak`. */
+export type QualifyingStreak = Pick<TaskStreak, 'taskId' | 'taskName' | 'streakLength'>;

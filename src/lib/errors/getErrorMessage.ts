@@ -1,3 +1,6 @@
+import { REFLECTION_MAX_LENGTH } from '@/lib/checkIns/reflection';
+import { TASK_NAME_MAX_LENGTH } from '@/lib/tasks/names';
+
 import { getErrorDetail } from './AppError';
 import { getBackupErrorMessage } from './backupErrors';
 import { getScheduleErrorMessage } from './scheduleErrors';
@@ -13,11 +16,11 @@ export function getErrorMessage(error: unknown): string {
     case 'check_in_exists':
       return 'You have already checked in to this block.';
     case 'invalid_reflection':
-      return 'Write a reflection of up to 280 characters.';
+      return `Write a reflection of up to ${REFLECTION_MAX_LENGTH} characters.`;
     case 'unreadable_photo':
       return 'That photo couldn’t be read. Take or choose another.';
     case 'invalid_task_name':
-      return 'Use a name of 1 to 40 characters.';
+      return `Use a name of 1 to ${TASK_NAME_MAX_LENGTH} characters.`;
     case 'duplicate_task_name':
       return 'That name is already in use. Choose another.';
     case 'task_not_found':

@@ -6,8 +6,8 @@ import {
   getRelativeDayName,
 } from '@/lib/date/format';
 import { DAYS_PER_WEEK, getDayDifference, type LocalDate, toLocalDate } from '@/lib/date/localDate';
-import { getMinuteOfDay } from '@/lib/date/localTime';
-import { canCheckIn, getCheckInDeadline } from '@/lib/schedule/status';
+import { formatCheckInDeadline } from '@/lib/schedule/formatCheckInDeadline';
+import { canCheckIn } from '@/lib/schedule/status';
 import { getMendableDate } from '@/lib/streaks/mending';
 
 import type { Goal } from './types';
@@ -49,7 +49,7 @@ export function getGoalStatus(goal: Goal, now: Date, clockFormat: ClockFormat): 
   const today = toLocalDate(now);
 
   if (missed && canCheckIn(missed, now) && !isDayDone(goal, missed.date)) {
-    const deadline = formatTime(getMinuteOfDay(getCheckInDeadline(missed)), clockFormat);
+    const deadline = formatCheckInDeadline(missed, clockFormat);
     return { kind: 'open', text: `Still time: check in by ${deadline}` };
   }
 

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/lib/date/localDate';
+import { type LocalDate, MAX_DATE } from '@/lib/date/localDate';
 import type { SqlExecutor } from '@/services/Database';
 
 /**
@@ -15,7 +15,7 @@ export async function findNextTaskDate(
        WHERE kind = 'task' AND cancelled = 0 AND status = 'planned' AND date >= ?1
        UNION ALL
        SELECT max(startDate, ?1) FROM BlockTemplate
-       WHERE recurrence != 'none' AND ifnull(endDate, '9999-12-31') >= ?1 AND kind = 'task')`,
+       WHERE recurrence != 'none' AND ifnull(endDate, '${MAX_DATE}') >= ?1 AND kind = 'task')`,
     [fromDate],
   );
   return row?.date ?? null;

@@ -30,15 +30,23 @@ export function findFreeRange(
   return null;
 }
 
-/** Returns the times that a new block starts with: the next free hour, else the next free slot. */
+/** Returns the first free hour from `earliestStartMin` on, else the first free slot. */
+export function findFreeHourOrSlot(
+  blocks: readonly TimeRange[],
+  earliestStartMin: number,
+): TimeRange | null {
+  return (
+    findFreeRange(blocks, earliestStartMin, MINUTES_PER_HOUR) ??
+    findFreeRange(blocks, earliestStartMin, SLOT_MINUTES)
+  );
+}
+
+/** Returns the initial times of a new block on `date`. */
 export function suggestTimeRange(
   blocks: readonly TimeRange[],
   date: LocalDate,
   now: Date,
 ): TimeRange {
   const startMin = findCurrentSlotStart(date, now) ?? DEFAULT_START_MIN;
-  return (
-    findFreeRange(blocks, startMin, MINUTES_PER_HOUR) ??
-    findFreeRange(blocks, startMin, SLOT_MINUTES) ?? { startMin, endMin: startMin + SLOT_MINUTES }
-  );
+  return findFreeHourOrSlot(blocks, startMin) ?? { startMin, endMin: startMin + SLOT_MINUTES };
 }

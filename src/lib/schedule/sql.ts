@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 
 import { deleteRows, type SqlRow, upsertRows } from '@/database/tables';
-import { type DateRange, type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
+import { type DateRange, type LocalDate, MAX_DATE, toSingleDateRange } from '@/lib/date/localDate';
 import type { SqlExecutor, SqlValue } from '@/services/Database';
 
 import type { BlockFields, BlockOccurrence, BlockTemplate, ScheduleChange } from './types';
@@ -44,7 +44,7 @@ export function listRecurringTemplates(
 ): Promise<BlockTemplate[]> {
   return selectTemplates(
     executor,
-    `WHERE recurrence != 'none' AND ifnull(endDate, '9999-12-31') >= ?`,
+    `WHERE recurrence != 'none' AND ifnull(endDate, '${MAX_DATE}') >= ?`,
     [fromDate],
   );
 }

@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@/lib/date/localDate';
+import { type DateRange, type LocalDate, MAX_DATE } from '@/lib/date/localDate';
 import type { SqlExecutor } from '@/services/Database';
 
 import type { StreakDay } from './types';
@@ -60,7 +60,7 @@ export async function findPreviousStreakDay(
 }
 
 /**
- * Returns an SQL expression for the streak of `Task.id` through the date bound as `?1`. The count
+ * An SQL expression for the streak of `Task.id` through the date bound as `?1`. The count
  * starts after the latest missed day other than the last day, which the next check-in can mend.
  */
 export const STREAK_LENGTH_SQL = `(
@@ -89,7 +89,7 @@ export async function getBestStreakLength(executor: SqlExecutor, taskId: string)
        SELECT count(*) FROM StreakDay
        WHERE taskId = ?1 AND date > Boundary.date AND date < ifnull((
          SELECT min(date) FROM StreakDay
-         WHERE taskId = ?1 AND state = 'missed' AND date > Boundary.date), '9999-12-31')
+         WHERE taskId = ?1 AND state = 'missed' AND date > Boundary.date), '${MAX_DATE}')
      )) AS streakLength
      FROM (
        SELECT '' AS date

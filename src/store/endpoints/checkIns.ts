@@ -2,8 +2,8 @@ import { pickCheckInPhoto } from '@/commands/pickCheckInPhoto';
 import { recoverCheckInDraft } from '@/commands/recoverCheckInDraft';
 import { saveCheckIn } from '@/commands/saveCheckIn';
 import type { CheckInDraft } from '@/lib/checkIns/draft';
-import { findMendableDate } from '@/lib/checkIns/findMendableDate';
 import { findCheckIn } from '@/lib/checkIns/sql';
+import { findMendableDate } from '@/lib/streaks/findMendableDate';
 
 import { api, createQueryFn, createReadFn } from '../api';
 

@@ -1,4 +1,4 @@
-import { type ListenerMiddlewareInstance, type UnknownAction } from '@reduxjs/toolkit';
+import type { ListenerMiddlewareInstance, UnknownAction } from '@reduxjs/toolkit';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { reconcileNotifications } from '@/commands/reconcileNotifications';

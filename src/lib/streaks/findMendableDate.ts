@@ -1,8 +1,9 @@
 import { type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
-import { getMendableDate } from '@/lib/streaks/mending';
-import { listAdjacentStreakDays } from '@/lib/streaks/sql';
-import type { TaskDate } from '@/lib/streaks/types';
 import type { SqlExecutor } from '@/services/Database';
+
+import { getMendableDate } from './mending';
+import { listAdjacentStreakDays } from './sql';
+import type { TaskDate } from './types';
 
 /** Returns the missed day that a check-in of the task on `date` would mend. */
 export async function findMendableDate(

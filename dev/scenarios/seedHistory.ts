@@ -1,7 +1,7 @@
 import { updateDerivedState } from '@/commands/common/updateDerivedState';
 import { setMetadata } from '@/database/metadata';
 import { insertRows } from '@/database/tables';
-import { DEFAULT_PHOTO_DIRECTORY, getPhotoFilePaths } from '@/lib/checkIns/photoFiles';
+import { DEFAULT_PHOTO_DIRECTORY, listPhotoFilePaths } from '@/lib/checkIns/photoFiles';
 import type { CheckIn } from '@/lib/checkIns/types';
 import { addDays, getDayDifference, type LocalDate, toLocalDate } from '@/lib/date/localDate';
 import { toLocalDateTime } from '@/lib/date/localTime';
@@ -76,7 +76,7 @@ function createCheckIn(
     photos.length > 0 && random.getFraction() >= TEXT_ONLY_RATE ? `${id}.jpg` : null;
   if (photoPath) {
     const bytes = random.pickElement(photos);
-    const paths = Object.values(getPhotoFilePaths(DEFAULT_PHOTO_DIRECTORY, photoPath));
+    const paths = listPhotoFilePaths(DEFAULT_PHOTO_DIRECTORY, photoPath);
     for (const path of paths) fileStore.files.set(path, bytes);
   }
   return {

@@ -7,7 +7,7 @@ import type { StagedImport } from '@/commands/importBackup/stagedImport';
 import { stageImport } from '@/commands/importBackup/stageImport';
 import { getMetadata } from '@/database/metadata';
 import { TABLE_COLUMNS, type TableName } from '@/database/tables';
-import { getPhotoDirectory, getPhotoFilePaths } from '@/lib/checkIns/photoFiles';
+import { getPhotoDirectory, listPhotoFilePaths } from '@/lib/checkIns/photoFiles';
 import type { CheckIn } from '@/lib/checkIns/types';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 
@@ -69,7 +69,7 @@ export async function listOrphanFiles(services: TestServices): Promise<string[]>
   const photoDirectory = await database.runExclusive(getPhotoDirectory);
   const checkIns = (await readTable(services, 'CheckIn')) as CheckIn[];
   const referencedPaths = checkIns.flatMap(({ photoPath }) =>
-    photoPath ? Object.values(getPhotoFilePaths(photoDirectory, photoPath)) : [],
+    photoPath ? listPhotoFilePaths(photoDirectory, photoPath) : [],
   );
   return difference(
     [...fileStore.files.keys(), ...fileStore.temporaryFiles.keys()],

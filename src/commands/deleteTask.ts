@@ -1,5 +1,5 @@
 import { deleteRows, insertRows } from '@/database/tables';
-import { getPhotoDirectory, getPhotoFilePaths } from '@/lib/checkIns/photoFiles';
+import { getPhotoDirectory, listPhotoFilePaths } from '@/lib/checkIns/photoFiles';
 import { createSingleBlock } from '@/lib/schedule/singleBlocks';
 import type { BlockOccurrence } from '@/lib/schedule/types';
 import {
@@ -37,7 +37,7 @@ async function detachOccurrence(
 async function listTaskFilePaths(executor: SqlExecutor, taskId: string): Promise<string[]> {
   const directory = await getPhotoDirectory(executor);
   const photoPaths = await listTaskPhotoPaths(executor, taskId);
-  return photoPaths.flatMap((photoPath) => Object.values(getPhotoFilePaths(directory, photoPath)));
+  return photoPaths.flatMap((photoPath) => listPhotoFilePaths(directory, photoPath));
 }
 
 /** Deletes a task with its blocks, check-ins, photos and streak days. Returns the deleted task. */

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 
-import { getPhotoFilePaths } from '@/lib/checkIns/photoFiles';
+import { getThumbnailDirectory, listPhotoFilePaths } from '@/lib/checkIns/photoFiles';
 import type { Services } from '@/services';
 
 /**
@@ -12,18 +12,14 @@ export async function reconcilePhotos(
   photoDirectory: string,
   photoPaths: string[],
 ): Promise<number> {
-  const sizeDirectories = Object.values(getPhotoFilePaths(photoDirectory, '')).map((path) =>
-    path.replace(/\/$/, ''),
-  );
+  const sizeDirectories = [photoDirectory, getThumbnailDirectory(photoDirectory)];
   const existingPaths = new Set<string>();
   for (const directory of sizeDirectories) {
     const { childNames } = await fileStore.getDirectoryInfo(directory);
     for (const name of childNames) existingPaths.add(`${directory}/${name}`);
   }
 
-  const pathsByPhoto = photoPaths.map((photoPath) =>
-    Object.values(getPhotoFilePaths(photoDirectory, photoPath)),
-  );
+  const pathsByPhoto = photoPaths.map((photoPath) => listPhotoFilePaths(photoDirectory, photoPath));
   const unreferencedPaths = difference([...existingPaths], sizeDirectories, pathsByPhoto.flat());
   for (const path of unreferencedPaths) await fileStore.deleteFile(path);
 

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
+import { DEFAULT_PHOTO_DIRECTORY } from '@/lib/checkIns/photoFiles';
 import type { LocalDate } from '@/lib/date/localDate';
 import type { ArchiveEntry } from '@/services/Archiver';
 
@@ -8,7 +9,7 @@ import { assertEntryCount, assertJsonSize } from './limits';
 import { createBackupError } from './refusals';
 
 export const JSON_FILE_NAME = 'backup.json';
-export const PHOTO_DIRECTORY_NAME = 'photos';
+export const PHOTO_DIRECTORY_NAME = DEFAULT_PHOTO_DIRECTORY;
 
 export interface ArchiveLayout {
   jsonEntry: ArchiveEntry;

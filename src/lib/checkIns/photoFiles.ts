@@ -10,6 +10,10 @@ export async function getPhotoDirectory(executor: SqlExecutor): Promise<string> 
   return (await getMetadata(executor, 'photoDirectory')) ?? DEFAULT_PHOTO_DIRECTORY;
 }
 
+export function getThumbnailDirectory(photoDirectory: string): string {
+  return `${photoDirectory}/thumbnails`;
+}
+
 /** Returns the `FileStore` path of each size of a photo. */
 export function getPhotoFilePaths(
   photoDirectory: string,
@@ -17,6 +21,10 @@ export function getPhotoFilePaths(
 ): Record<PhotoSize, string> {
   return {
     full: `${photoDirectory}/${photoPath}`,
-    thumbnail: `${photoDirectory}/thumbnails/${photoPath}`,
+    thumbnail: `${getThumbnailDirectory(photoDirectory)}/${photoPath}`,
   };
+}
+
+export function listPhotoFilePaths(photoDirectory: string, photoPath: string): string[] {
+  return Object.values(getPhotoFilePaths(photoDirectory, photoPath));
 }

@@ -16,6 +16,6 @@ export class FakeImageProcessor implements ImageProcessor {
     this.requestedOptions.push(options);
     const bytes = await this.fileStore.readUri(sourceUri);
     if (bytes.length === 0) throw new ImageDecodeError(sourceUri, 'file is empty');
-    return this.fileStore.createTemporaryFile(bytes);
+    return this.fileStore.createTemporaryFile(bytes, 'encodedPhoto');
   }
 }

@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import type { PlatformServices } from '@/services';
 
 import { FakeArchiver } from '../fakes/FakeArchiver';
+import { FakeImageProcessor } from '../fakes/FakeImageProcessor';
 import type { TestServices } from './createTestServices';
 
 /** `fail` rejects one step. `stop` runs neither that step nor a later one, as a killed process. */
@@ -15,7 +16,7 @@ const SYNCHRONOUS_METHOD_NAMES = new Set<unknown>([
   'listFiles',
 ]);
 
-/** Counts the file, database and storage calls of one process, and breaks a chosen one. */
+/** Counts the file, database and storage calls of one process, and injects a fault at one. */
 export class FaultInjector {
   /** The method that received the fault; null if the operation had fewer steps. */
   faultyStepName: string | null = null;
@@ -41,10 +42,7 @@ export class FaultInjector {
       // Built on the wrapped store, so that each extracted file is a step of its own.
       archiver: new FakeArchiver(fileStore),
       fileStore,
-      imageProcessor: {
-        encodeJpeg: async (uri) =>
-          fileStore.createTemporaryFile(await fileStore.readUri(uri), 'encodedPhoto'),
-      },
+      imageProcessor: new FakeImageProcessor(fileStore),
       openSqlConnection: () => Promise.resolve(this.wrapMethods(services.connection)),
       settingsStorage: this.wrapMethods(services.settingsStorage),
     };

@@ -1,19 +1,25 @@
+import { deleteBlock } from '@/commands/deleteBlock';
 import { refreshSchedule } from '@/commands/refreshSchedule';
 import { saveBlock, type SaveBlockResult } from '@/commands/saveBlock';
 import { saveCheckIn, type SaveCheckInRequest } from '@/commands/saveCheckIn';
 import type { SaveCheckInResult } from '@/commands/saveCheckIn/insertCheckIn';
+import type { PhotoInput } from '@/commands/saveCheckIn/writePhotoFiles';
 import { TABLE_COLUMNS, type TableName } from '@/database/tables';
 import { formatTimeRange } from '@/lib/date/format';
-import { type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
+import { type LocalDate, toLocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import { toLocalDateTime } from '@/lib/date/localTime';
 import type { BlockInput } from '@/lib/schedule/blockInput';
 import { listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
-import type { ScheduledBlock } from '@/lib/schedule/types';
+import type { EditScope, ScheduledBlock } from '@/lib/schedule/types';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import type { Services } from '@/services';
 
 import { buildBlockInput } from '../buildBlockInput';
 import type { TestServices } from './createTestServices';
+
+export function getToday({ clock }: Services): LocalDate {
+  return toLocalDate(clock.getNow());
+}
 
 /** Sets the clock and runs the refresh, as a launch or a minute tick at `dateTime` does. */
 export async function setClockTime(services: TestServices, dateTime: string): Promise<void> {
@@ -49,6 +55,25 @@ export async function getBlock(
   const block = (await listBlocks(services, date)).find((entry) => entry.taskName === taskName);
   if (!block) throw new Error(`taskName "${taskName}" has no block on ${date}`);
   return block;
+}
+
+/** Deletes the first block of `taskName` on `date`. */
+export async function deleteTaskBlock(
+  services: Services,
+  taskName: string,
+  date: LocalDate,
+  scope: EditScope = 'occurrence',
+): Promise<void> {
+  const { id } = await getBlock(services, taskName, date);
+  await deleteBlock(services, { occurrenceId: id, scope });
+}
+
+/** Writes a temporary file, as the camera does. */
+export function createPhoto(
+  { fileStore }: TestServices,
+  bytes: Uint8Array = new Uint8Array(16),
+): PhotoInput {
+  return { uri: fileStore.createTemporaryFile(bytes), cropToSquare: false };
 }
 
 /** Moves the clock to the start of the first block of `taskName` on `date`, and checks in. */

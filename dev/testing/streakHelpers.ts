@@ -11,12 +11,11 @@ export interface TaskHistory {
   taskId: string;
 }
 
-/**
- * Creates a daily "Read" at 09:00–10:00 with one of `outcomes` for each date from 2027-02-01. The
- * clock ends at 06:00 on the following date.
- */
-export async function createTaskHistory(
-  outcomes: readonly ('done' | 'missed')[],
+type Outcomes = readonly ('done' | 'missed')[];
+
+/** Creates a daily "Read" at 09:00–10:00 with one of `outcomes` for each date from 2027-02-01. */
+export async function createTaskCheckIns(
+  outcomes: Outcomes,
   overrides?: Partial<BlockInput>,
 ): Promise<TaskHistory> {
   const services = await createTestServices();
@@ -25,6 +24,15 @@ export async function createTaskHistory(
   for (const [index, outcome] of outcomes.entries()) {
     if (outcome === 'done') await checkInAtStart(services, 'Read', addDays(FIRST_DATE, index));
   }
-  await setClockTime(services, `${addDays(FIRST_DATE, outcomes.length)}T06:00`);
   return { services, taskId };
+}
+
+/** Runs `createTaskCheckIns`, then sets the clock to 06:00 on the date after the last outcome. */
+export async function createTaskHistory(
+  outcomes: Outcomes,
+  overrides?: Partial<BlockInput>,
+): Promise<TaskHistory> {
+  const history = await createTaskCheckIns(outcomes, overrides);
+  await setClockTime(history.services, `${addDays(FIRST_DATE, outcomes.length)}T06:00`);
+  return history;
 }

@@ -1,8 +1,9 @@
-import { buildBlockInput } from '@dev/buildBlockInput';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { editBlock } from '@dev/testing/editBlock';
 import {
   checkInAtStart,
   createBlock,
+  createPhoto,
   getBlock,
   listBlockSummaries,
   readTable,
@@ -15,7 +16,6 @@ import type { EditScope } from '@/lib/schedule/types';
 
 import { deleteAllMarkedFiles } from './common/pendingFileDeletions';
 import { deleteTask } from './deleteTask';
-import { saveBlock } from './saveBlock';
 
 const TODAY = '2027-02-01';
 
@@ -30,13 +30,16 @@ beforeEach(async () => {
 });
 
 function checkInWithPhoto(taskName: string) {
-  const uri = services.fileStore.createTemporaryFile(new Uint8Array(1));
-  return checkInAtStart(services, taskName, TODAY, { photo: { uri, cropToSquare: false } });
+  return checkInAtStart(services, taskName, TODAY, { photo: createPhoto(services) });
 }
 
-async function editBlock(name: string, date: string, scope: EditScope, input: Partial<BlockInput>) {
-  const target = { occurrenceId: (await getBlock(services, name, date)).id, scope };
-  await saveBlock(services, { input: buildBlockInput({ recurrence: 'daily', ...input }), target });
+async function editTaskBlock(
+  name: string,
+  date: string,
+  scope: EditScope,
+  input: Partial<BlockInput>,
+) {
+  await editBlock(services, (await getBlock(services, name, date)).id, scope, input);
 }
 
 it.each(['Task', 'BlockTemplate', 'BlockOccurrence', 'CheckIn', 'StreakDay'] as const)(
@@ -104,7 +107,7 @@ it('rejects an unknown taskId', async () => {
 
 describe('with a day of its series reassigned to another task', () => {
   it('keeps that day as a single block', async () => {
-    await editBlock('Study', '2027-03-10', 'occurrence', { taskName: 'Piano' });
+    await editTaskBlock('Study', '2027-03-10', 'occurrence', { taskName: 'Piano' });
 
     await deleteTask(services, studyTaskId);
 
@@ -115,7 +118,7 @@ describe('with a day of its series reassigned to another task', () => {
   });
 
   it('keeps the check-in and streak day of the other task', async () => {
-    await editBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
+    await editTaskBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
     const { checkIn } = await checkInWithPhoto('Piano');
 
     await deleteTask(services, studyTaskId);
@@ -128,12 +131,13 @@ describe('with a day of its series reassigned to another task', () => {
   });
 
   it('leaves the rest of the former series alone when that block is made to recur', async () => {
-    await editBlock('Study', '2027-02-03', 'occurrence', { taskName: 'Piano' });
-    await editBlock('Study', '2027-02-10', 'future', { taskName: 'Run' });
+    await editTaskBlock('Study', '2027-02-03', 'occurrence', { taskName: 'Piano' });
+    await editTaskBlock('Study', '2027-02-10', 'future', { taskName: 'Run' });
     await deleteTask(services, studyTaskId);
 
-    await editBlock('Piano', '2027-02-03', 'future', {
+    await editTaskBlock('Piano', '2027-02-03', 'future', {
       taskName: 'Piano',
+      recurrence: 'daily',
       startMin: 600,
       endMin: 660,
     });
@@ -151,7 +155,7 @@ describe('with a day in the series of another task', () => {
   }
 
   it.each(['2027-02-03', '2027-03-10'])('leaves %s empty', async (date) => {
-    await editBlock('Study', date, 'occurrence', { taskName: 'Piano' });
+    await editTaskBlock('Study', date, 'occurrence', { taskName: 'Piano' });
 
     await deleteReassignedTask(date);
 
@@ -159,7 +163,7 @@ describe('with a day in the series of another task', () => {
   });
 
   it('does not count its done day for the other task', async () => {
-    await editBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
+    await editTaskBlock('Study', TODAY, 'occurrence', { taskName: 'Piano' });
     await checkInWithPhoto('Piano');
 
     await deleteReassignedTask(TODAY);

@@ -1,10 +1,10 @@
 import { completeChallenges } from '@dev/testing/completeChallenges';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { getBlock, readTable, setClockTime } from '@dev/testing/scheduleHelpers';
+import { deleteTaskBlock, readTable, setClockTime } from '@dev/testing/scheduleHelpers';
+import { simulateFullDiskOnInsert } from '@dev/testing/simulateFullDiskOnInsert';
 
 import { getChallengeSummary } from '@/lib/challenges/challengeSummary';
 
-import { deleteBlock } from './deleteBlock';
 import { pickReward } from './pickReward';
 
 const DATE = '2027-02-01';
@@ -27,11 +27,6 @@ function getSummary() {
 function pickCommonItem(itemIndex: number) {
   services.random.queueValues([0, itemIndex]);
   return pickReward(services, 0);
-}
-
-async function deleteLongestBlock() {
-  const block = await getBlock(services, 'Study', DATE);
-  await deleteBlock(services, { occurrenceId: block.id, scope: 'occurrence' });
 }
 
 it('stores the pick and one owned item', async () => {
@@ -65,7 +60,7 @@ it('increments collectionSize for a new item', async () => {
 });
 
 it('refuses a pick after a challenge becomes incomplete again', async () => {
-  await deleteLongestBlock();
+  await deleteTaskBlock(services, 'Study', DATE);
 
   await expect(pickReward(services, 0)).rejects.toMatchObject(INCOMPLETE_ERROR);
 });
@@ -78,10 +73,7 @@ it('accepts only the first of two concurrent picks', async () => {
 });
 
 it('adds no item when the RewardPick insert fails', async () => {
-  await services.connection.runScript(
-    `CREATE TRIGGER failInsert BEFORE INSERT ON RewardPick
-     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
-  );
+  await simulateFullDiskOnInsert(services, 'RewardPick');
 
   await expect(pickReward(services, 0)).rejects.toThrow('disk is full');
 
@@ -127,7 +119,7 @@ it('reports an available reward until the pick', async () => {
 it('freezes challenge progress after the pick', async () => {
   await pickReward(services, 0);
 
-  await deleteLongestBlock();
+  await deleteTaskBlock(services, 'Study', DATE);
 
   expect((await getSummary()).completeCount).toBe(3);
 });

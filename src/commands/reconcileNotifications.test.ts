@@ -1,11 +1,16 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { checkInAtStart, createBlock, getBlock, setClockTime } from '@dev/testing/scheduleHelpers';
+import {
+  checkInAtStart,
+  createBlock,
+  deleteTaskBlock,
+  getBlock,
+  setClockTime,
+} from '@dev/testing/scheduleHelpers';
 
 import { FINAL_NOTICE_ID } from '@/lib/reminders/notifications';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
 
 import { cancelDateRange } from './cancelDateRange';
-import { deleteBlock } from './deleteBlock';
 import { moveOccurrence } from './moveOccurrence';
 import { reconcileNotifications } from './reconcileNotifications';
 
@@ -54,16 +59,26 @@ describe('reminders', () => {
     expect(await runReconciliation()).toMatchObject([{ fireAt: new Date('2027-03-28T03:00') }]);
   });
 
-  it('follows a moved occurrence and drops a deleted one', async () => {
+  it('follows a moved occurrence', async () => {
     await createBlock(services, { recurrence: 'daily' });
     await runReconciliation();
 
     await moveTodayToEleven();
-    const { id } = await getBlock(services, 'Study', '2027-02-02');
-    await deleteBlock(services, { occurrenceId: id, scope: 'occurrence' });
 
     expect((await runReconciliation()).slice(0, 2)).toMatchObject([
       { fireAt: new Date('2027-02-01T11:00') },
+      { fireAt: new Date('2027-02-02T09:00') },
+    ]);
+  });
+
+  it('cancels the one of a deleted occurrence', async () => {
+    await createBlock(services, { recurrence: 'daily' });
+    await runReconciliation();
+
+    await deleteTaskBlock(services, 'Study', '2027-02-02');
+
+    expect((await runReconciliation()).slice(0, 2)).toMatchObject([
+      { fireAt: new Date('2027-02-01T09:00') },
       { fireAt: new Date('2027-02-03T09:00') },
     ]);
   });

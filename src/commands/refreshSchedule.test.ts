@@ -1,4 +1,4 @@
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import {
   checkInAtStart,
   createBlock,
@@ -13,7 +13,7 @@ import { DEFAULT_SETTINGS } from '@/lib/settings';
 
 import { refreshSchedule } from './refreshSchedule';
 
-let services;
+let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices('2027-02-10T08:00');

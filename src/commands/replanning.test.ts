@@ -1,7 +1,8 @@
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import {
   checkInAtStart,
   createBlock,
+  deleteTaskBlock,
   getBlock,
   listBlockSummaries,
   setClockTime,
@@ -9,7 +10,6 @@ import {
 
 import { cancelDateRange } from './cancelDateRange';
 import { copyOccurrences } from './copyOccurrences';
-import { deleteBlock } from './deleteBlock';
 import { duplicateOccurrence } from './duplicateOccurrence';
 import { restoreDateRange } from './restoreDateRange';
 import { shiftRemainingOccurrences } from './shiftRemainingOccurrences';
@@ -18,7 +18,7 @@ import { undoScheduleChange } from './undoScheduleChange';
 const TODAY = '2027-02-01';
 const TOMORROW = '2027-02-02';
 const ORIGINAL_PLAN = ['Study 09:00–10:00', 'Read 10:30–11:00'];
-let services;
+let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -183,10 +183,7 @@ describe('cancelDateRange', () => {
   });
 
   it('restores the cleared blocks and not those deleted earlier', async () => {
-    await deleteBlock(services, {
-      occurrenceId: (await getBlock(services, 'Read', TODAY)).id,
-      scope: 'occurrence',
-    });
+    await deleteTaskBlock(services, 'Read', TODAY);
     await cancelDateRange(services, { ...range, startDate: TODAY });
 
     await restoreDateRange(services, { ...range, startDate: TODAY });

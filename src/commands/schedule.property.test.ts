@@ -1,5 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
-import { readTable, setClockTime } from '@dev/testing/scheduleHelpers';
+import { getToday, readTable, setClockTime } from '@dev/testing/scheduleHelpers';
 import {
   applyScheduleOperation,
   scheduleOperationsArbitrary,
@@ -135,7 +135,7 @@ it('stores streak days that equal a recomputation from scratch', () =>
 
 it("stores today's challenge progress equal to a recomputation from scratch", () =>
   checkAfterEachOperation(async (services) => {
-    const today = toLocalDate(services.clock.getNow());
+    const today = getToday(services);
     const [occurrences, checkIns, challenges] = await Promise.all(
       ['BlockOccurrence', 'CheckIn', 'DailyChallenge'].map(async (tableName) =>
         (await readTable(services, tableName)).filter((row) => row.date === today),

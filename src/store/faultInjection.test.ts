@@ -3,7 +3,7 @@ import { createTestServices, type TestServices } from '@dev/testing/createTestSe
 import { FaultInjector, type FaultType } from '@dev/testing/FaultInjector';
 import { launchApp } from '@dev/testing/launchApp';
 import { readFixture } from '@dev/testing/readFixture';
-import { getBlock, readTable } from '@dev/testing/scheduleHelpers';
+import { createPhoto, getBlock, readTable } from '@dev/testing/scheduleHelpers';
 import { seedPianoCheckIn } from '@dev/testing/seedPianoCheckIn';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
@@ -19,12 +19,8 @@ type Operation = (dispatch: AppDispatch, services: TestServices) => Promise<{ er
 const OPERATIONS: Record<string, Operation> = {
   async saveCheckIn(dispatch, services) {
     const block = await getBlock(services, 'Piano', '2027-02-05');
-    const uri = services.fileStore.createTemporaryFile(Uint8Array.of(4, 5));
-    const request = {
-      occurrenceId: block.id,
-      reflection: 'Scales',
-      photo: { uri, cropToSquare: false },
-    };
+    const photo = createPhoto(services, Uint8Array.of(4, 5));
+    const request = { occurrenceId: block.id, reflection: 'Scales', photo };
     return dispatch(checkInsApi.endpoints.saveCheckIn.initiate(request));
   },
   async deleteTask(dispatch, services) {
@@ -41,17 +37,25 @@ const OPERATIONS: Record<string, Operation> = {
   deleteAllData: (dispatch) => dispatch(backupApi.endpoints.deleteAllData.initiate(undefined)),
 };
 
-let seeded: TestServices;
+let seededServices: TestServices;
 
 beforeAll(async () => {
-  seeded = await createTestServices('2027-02-04T06:00');
-  await seedPianoCheckIn(seeded);
+  seededServices = await createTestServices('2027-02-04T06:00');
+  await seedPianoCheckIn(seededServices);
 });
 
 /** Runs `operation` with a fault at `stepIndex`, kills the process and launches the app again. */
-async function runAndRestart(operation: Operation, type: FaultType = 'fail', stepIndex = Infinity) {
-  const services = await createTestServices('2027-02-05T18:00', seeded.connection.exportFile());
-  for (const [path, bytes] of seeded.fileStore.files) services.fileStore.files.set(path, bytes);
+async function runOperationAndRestart(
+  operation: Operation,
+  type: FaultType = 'fail',
+  stepIndex = Infinity,
+) {
+  const services = await createTestServices(
+    '2027-02-05T18:00',
+    seededServices.connection.exportFile(),
+  );
+  for (const [path, bytes] of seededServices.fileStore.files)
+    services.fileStore.files.set(path, bytes);
   const injector = new FaultInjector();
   const runtime = await launchApp(injector.wrapServices(services));
   runtime.store.dispatch(updateSettings({ onboarded: true, reminderLeadMin: 5 }));
@@ -70,21 +74,21 @@ async function runAndRestart(operation: Operation, type: FaultType = 'fail', ste
     stepName: injector.faultyStepName,
     didReportError: result?.error !== undefined,
     state: { ...(await readDataSnapshot(services)), settings: store.getState().settings },
-    leftovers: [
+    orphans: [
       ...(await listOrphanFiles(services)),
       ...(await readTable(services, 'PendingFileDeletion')),
     ],
   };
 }
 
-async function runEveryFault(operation: Operation, type: FaultType) {
-  const { state: oldState } = await runAndRestart(() => Promise.resolve({}));
-  const { state: newState } = await runAndRestart(operation);
+async function injectFaultAtEachStep(operation: Operation, type: FaultType) {
+  const { state: oldState } = await runOperationAndRestart(() => Promise.resolve({}));
+  const { state: newState } = await runOperationAndRestart(operation);
   expect(newState).not.toEqual(oldState);
 
   const outcomes = [];
   for (let stepIndex = 0; ; stepIndex += 1) {
-    const { state, ...run } = await runAndRestart(operation, type, stepIndex);
+    const { state, ...run } = await runOperationAndRestart(operation, type, stepIndex);
     if (run.stepName === null) return outcomes;
     outcomes.push({
       ...run,
@@ -97,20 +101,20 @@ async function runEveryFault(operation: Operation, type: FaultType) {
 
 describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
   it('leaves the state that it reported, and no orphan file, when any one step fails', async () => {
-    const outcomes = await runEveryFault(operation, 'fail');
+    const outcomes = await injectFaultAtEachStep(operation, 'fail');
 
     expect(outcomes.some((outcome) => outcome.didReportError)).toBe(true);
     expect(outcomes).toMatchObject(
       outcomes.map(({ didReportError }) => ({
         isOld: didReportError,
         isNew: !didReportError,
-        leftovers: [],
+        orphans: [],
       })),
     );
   });
 
   it('switches from the old state to the new at one step, with no orphan file, when killed', async () => {
-    const outcomes = await runEveryFault(operation, 'stop');
+    const outcomes = await injectFaultAtEachStep(operation, 'stop');
     const commitIndex = outcomes.findLastIndex((outcome) => outcome.isOld);
 
     expect(commitIndex).toBeGreaterThan(0);
@@ -118,7 +122,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
       outcomes.map(({ stepIndex }) => ({
         isOld: stepIndex <= commitIndex,
         isNew: stepIndex > commitIndex,
-        leftovers: [],
+        orphans: [],
       })),
     );
   });

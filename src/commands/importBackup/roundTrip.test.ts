@@ -7,11 +7,11 @@ import {
   stageArchive,
 } from '@dev/testing/backupHelpers';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { checkInAtStart, listBlocks, setClockTime } from '@dev/testing/scheduleHelpers';
+import { checkInAtStart, getToday, listBlocks, setClockTime } from '@dev/testing/scheduleHelpers';
 import fc from 'fast-check';
 import noop from 'lodash/noop';
 
-import { addDays, toLocalDate } from '@/lib/date/localDate';
+import { addDays } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
 
@@ -70,7 +70,7 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 
 async function runStep(services: TestServices, step: Step): Promise<unknown> {
   const { action, fields, photoBytes, reflection, scope } = step;
-  const today = toLocalDate(services.clock.getNow());
+  const today = getToday(services);
   const date = addDays(today, step.dayOffset);
   const input = buildBlockInput({ ...fields, date, endMin: fields.startMin + 60 });
   const range = { startDate: date, endDate: addDays(date, 1) };

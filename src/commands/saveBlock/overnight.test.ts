@@ -1,10 +1,10 @@
 import { buildBlockInput } from '@dev/buildBlockInput';
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { createBlock, listBlockSummaries } from '@dev/testing/scheduleHelpers';
 
 import { saveBlock } from '.';
 
-let services;
+let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();

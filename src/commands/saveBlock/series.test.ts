@@ -1,41 +1,39 @@
 import { buildBlockInput } from '@dev/buildBlockInput';
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { editBlock } from '@dev/testing/editBlock';
 import { launchApp } from '@dev/testing/launchApp';
 import {
   checkInAtStart,
   createBlock,
+  deleteTaskBlock,
   getBlock,
   listBlockSummaries,
   readTable,
 } from '@dev/testing/scheduleHelpers';
 
 import { listDates } from '@/lib/date/localDate';
+import type { BlockInput } from '@/lib/schedule/blockInput';
+import type { EditScope } from '@/lib/schedule/types';
 
-import { deleteBlock } from '../deleteBlock';
 import { saveBlock } from '.';
 
 const MORNING = { startMin: 420, endMin: 480 };
 const NOON = { startMin: 720, endMin: 780 };
 const AFTERNOON = { startMin: 840, endMin: 900 };
 const EVENING = { startMin: 1080, endMin: 1140 };
-let services;
+let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();
   await createBlock(services, { taskName: 'Run', ...MORNING, recurrence: 'daily' });
 });
 
-async function editRun(date, scope, changes) {
+async function editRun(date: string, scope: EditScope, changes: Partial<BlockInput>) {
   return editBlock(services, (await getBlock(services, 'Run', date)).id, scope, changes);
 }
 
-async function deleteRun(date, scope) {
-  return deleteBlock(services, { occurrenceId: (await getBlock(services, 'Run', date)).id, scope });
-}
-
 /** Returns each distinct day plan in the range once. */
-async function listDistinctPlans(startDate, endDate = startDate) {
+async function listDistinctPlans(startDate: string, endDate = startDate) {
   const plans = await Promise.all(
     listDates({ startDate, endDate }).map((date) => listBlockSummaries(services, date)),
   );
@@ -55,7 +53,7 @@ it('includes endDate and no later date', async () => {
 describe('with a one-day edit and a one-day deletion', () => {
   beforeEach(async () => {
     await editRun('2027-02-03', 'occurrence', AFTERNOON);
-    await deleteRun('2027-02-04', 'occurrence');
+    await deleteTaskBlock(services, 'Run', '2027-02-04', 'occurrence');
   });
 
   it('keeps both after two restarts', async () => {
@@ -76,7 +74,7 @@ describe('with a one-day edit and a one-day deletion', () => {
   });
 
   it('removes the edit on an earlier deletion of this and future', async () => {
-    await deleteRun('2027-02-02', 'future');
+    await deleteTaskBlock(services, 'Run', '2027-02-02', 'future');
 
     expect(await listDistinctPlans('2027-02-01', '2027-03-01')).toEqual(['Run 07:00–08:00', '']);
   });
@@ -120,12 +118,12 @@ it('leaves a done block unchanged on an edit of this and future', async () => {
   ]);
 });
 
-it.each(['occurrence', 'future'])(
+it.each(['occurrence', 'future'] as const)(
   'keeps the check-in of a done block that is deleted with scope %s',
   async (scope) => {
     await checkInAtStart(services, 'Run', '2027-02-01');
 
-    await deleteRun('2027-02-01', scope);
+    await deleteTaskBlock(services, 'Run', '2027-02-01', scope);
 
     expect(await listBlockSummaries(services, '2027-02-01')).toEqual([]);
     expect(await readTable(services, 'CheckIn')).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { editBlock } from '@dev/testing/editBlock';
 import {
   checkInAtStart,
@@ -13,7 +13,7 @@ import { filterTasksByName } from '@/lib/tasks/names';
 import { listTasks } from '@/lib/tasks/sql';
 
 const TODAY = '2027-02-01';
-let services;
+let services: TestServices;
 
 beforeEach(async () => {
   services = await createTestServices();

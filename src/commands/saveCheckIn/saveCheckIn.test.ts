@@ -2,10 +2,12 @@ import { createTestServices, type TestServices } from '@dev/testing/createTestSe
 import {
   checkInAtStart,
   createBlock,
+  createPhoto,
   getBlock,
   readTable,
   setClockTime,
 } from '@dev/testing/scheduleHelpers';
+import { simulateFullDiskOnInsert } from '@dev/testing/simulateFullDiskOnInsert';
 
 import { getErrorDetail } from '@/lib/errors/AppError';
 import { findMendableDate } from '@/lib/streaks/findMendableDate';
@@ -31,13 +33,6 @@ beforeEach(async () => {
   await setClockTime(services, `${DATE}T23:05`);
   occurrenceId = (await getBlock(services, 'Read', DATE)).id;
 });
-
-function createPhoto(byteCount = 4) {
-  return {
-    uri: services.fileStore.createTemporaryFile(new Uint8Array(byteCount)),
-    cropToSquare: false,
-  };
-}
 
 function submitCheckIn(overrides?: Partial<SaveCheckInRequest>) {
   return saveCheckIn(services, { occurrenceId, reflection: 'Done', photo: null, ...overrides });
@@ -80,7 +75,7 @@ describe('window of a 23:00–24:00 block', () => {
   ])('refuses at %s with %s', async (now, expectedCode) => {
     await setClockTime(services, now);
 
-    await expectRefusal(submitCheckIn({ photo: createPhoto() }), expectedCode);
+    await expectRefusal(submitCheckIn({ photo: createPhoto(services) }), expectedCode);
   });
 });
 
@@ -109,7 +104,7 @@ describe('block', () => {
   });
 
   it('keeps one row and one photo of two concurrent saves', async () => {
-    const photo = createPhoto();
+    const photo = createPhoto(services);
 
     const results = await Promise.allSettled([submitCheckIn({ photo }), submitCheckIn({ photo })]);
 
@@ -143,7 +138,7 @@ describe('photo', () => {
   it.each([true, false])(
     'encodes 1600 px with cropToSquare %s, and a square thumbnail',
     async (cropToSquare) => {
-      await submitCheckIn({ photo: { ...createPhoto(), cropToSquare } });
+      await submitCheckIn({ photo: { ...createPhoto(services), cropToSquare } });
 
       expect(services.imageProcessor.requestedOptions).toEqual([
         { maxEdgeLength: 1600, cropToSquare },
@@ -153,7 +148,7 @@ describe('photo', () => {
   );
 
   it('keeps both files through the clean-up at launch', async () => {
-    const { photoPath } = (await submitCheckIn({ photo: createPhoto() })).checkIn;
+    const { photoPath } = (await submitCheckIn({ photo: createPhoto(services) })).checkIn;
 
     await deleteAllMarkedFiles(services);
 
@@ -164,7 +159,10 @@ describe('photo', () => {
   });
 
   it('refuses an undecodable file', async () => {
-    await expectRefusal(submitCheckIn({ photo: createPhoto(0) }), 'unreadable_photo');
+    await expectRefusal(
+      submitCheckIn({ photo: createPhoto(services, new Uint8Array()) }),
+      'unreadable_photo',
+    );
   });
 });
 
@@ -172,9 +170,9 @@ describe('with a minute tick during photo encoding', () => {
   function submitWithTick(tickDateTime: string) {
     jest.spyOn(services.imageProcessor, 'encodeJpeg').mockImplementationOnce(async () => {
       await setClockTime(services, tickDateTime);
-      return createPhoto().uri;
+      return createPhoto(services).uri;
     });
-    return submitCheckIn({ photo: createPhoto() });
+    return submitCheckIn({ photo: createPhoto(services) });
   }
 
   it('validates the window at the time of the request', async () => {
@@ -197,7 +195,7 @@ describe('with a minute tick during photo encoding', () => {
 
 describe('full disk', () => {
   it('leaves only the source file when the photo cannot be written', async () => {
-    const photo = createPhoto();
+    const photo = createPhoto(services);
     services.fileStore.setDiskFull(true);
 
     await expectRefusal(submitCheckIn({ photo }), 'disk_full');
@@ -205,18 +203,17 @@ describe('full disk', () => {
   });
 
   it('deletes a photo that the encoder truncated', async () => {
-    jest.spyOn(services.imageProcessor, 'encodeJpeg').mockResolvedValueOnce(createPhoto(0).uri);
+    jest
+      .spyOn(services.imageProcessor, 'encodeJpeg')
+      .mockResolvedValueOnce(createPhoto(services, new Uint8Array()).uri);
 
-    await expectRefusal(submitCheckIn({ photo: createPhoto() }), 'disk_full');
+    await expectRefusal(submitCheckIn({ photo: createPhoto(services) }), 'disk_full');
   });
 
   it('deletes both files when the row cannot be written', async () => {
-    await services.connection.runScript(
-      `CREATE TRIGGER failInsert BEFORE INSERT ON CheckIn
-       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
-    );
+    await simulateFullDiskOnInsert(services, 'CheckIn');
 
-    await expectRefusal(submitCheckIn({ photo: createPhoto() }), 'disk_full');
+    await expectRefusal(submitCheckIn({ photo: createPhoto(services) }), 'disk_full');
     expect((await getBlock(services, 'Read', DATE)).status).toBe('open');
   });
 });

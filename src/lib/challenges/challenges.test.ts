@@ -1,9 +1,14 @@
 import { completeChallenges } from '@dev/testing/completeChallenges';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { launchApp } from '@dev/testing/launchApp';
-import { checkInAtStart, createBlock, getBlock, setClockTime } from '@dev/testing/scheduleHelpers';
+import {
+  checkInAtStart,
+  createBlock,
+  deleteTaskBlock,
+  getBlock,
+  setClockTime,
+} from '@dev/testing/scheduleHelpers';
 
-import { deleteBlock } from '@/commands/deleteBlock';
 import { saveCheckIn } from '@/commands/saveCheckIn';
 import { refreshApp } from '@/store/refreshApp';
 import { updateSettings } from '@/store/slices/settings';
@@ -55,9 +60,8 @@ describe('fill_day', () => {
 
   it('excludes a deleted block', async () => {
     await createBlock(services, { startMin: 540, endMin: 1020 });
-    const block = await getBlock(services, 'Study', '2027-02-01');
 
-    await deleteBlock(services, { occurrenceId: block.id, scope: 'occurrence' });
+    await deleteTaskBlock(services, 'Study', '2027-02-01');
 
     expect(await getChallenge('fill_day')).toMatchObject({ progress: 0, complete: false });
   });

@@ -1,28 +1,28 @@
 import {
   checkInAtStart,
   createBlock,
+  deleteTaskBlock,
   getBlock,
+  getToday,
   listBlocks,
   setClockTime,
 } from '@dev/testing/scheduleHelpers';
 import { createTaskHistory, type TaskHistory } from '@dev/testing/streakHelpers';
 
-import { deleteBlock } from '@/commands/deleteBlock';
 import { saveCheckIn } from '@/commands/saveCheckIn';
 import { setGoalPinned } from '@/commands/setGoalPinned';
 import type { ClockFormat } from '@/lib/date/format';
-import { toLocalDate } from '@/lib/date/localDate';
 
 import { findGoalDetail, listGoals } from './queries';
 import { getGoalStatus } from './status';
 
 function readGoals({ services }: TaskHistory) {
-  const today = toLocalDate(services.clock.getNow());
+  const today = getToday(services);
   return services.database.runExclusive((executor) => listGoals(executor, today));
 }
 
 function readDetail({ services, taskId }: TaskHistory) {
-  const date = toLocalDate(services.clock.getNow());
+  const date = getToday(services);
   return services.database.runExclusive((executor) => findGoalDetail(executor, { taskId, date }));
 }
 
@@ -155,9 +155,8 @@ describe('the status of a goal', () => {
       date: '2027-04-01',
       recurrence: 'daily',
     });
-    const { id } = await getBlock(history.services, 'Read', '2027-04-01');
 
-    await deleteBlock(history.services, { occurrenceId: id, scope: 'occurrence' });
+    await deleteTaskBlock(history.services, 'Read', '2027-04-01');
 
     expect(await readStatusText(history)).toBe('Next: Fri 2 Apr at 09:00');
   });

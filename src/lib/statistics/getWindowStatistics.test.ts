@@ -1,8 +1,14 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { checkInAtStart, createBlock, getBlock, setClockTime } from '@dev/testing/scheduleHelpers';
+import {
+  checkInAtStart,
+  createBlock,
+  deleteTaskBlock,
+  getToday,
+  setClockTime,
+} from '@dev/testing/scheduleHelpers';
+import { createTaskCheckIns } from '@dev/testing/streakHelpers';
 
-import { deleteBlock } from '@/commands/deleteBlock';
-import { addDays, toLocalDate } from '@/lib/date/localDate';
+import { addDays } from '@/lib/date/localDate';
 
 import { formatCompletionRate } from './figures';
 import { getWindowStatistics } from './getWindowStatistics';
@@ -11,24 +17,15 @@ import { getWindowRange, type StatisticsWindow } from './window';
 const FIRST_DATE = '2027-02-01';
 
 function readStatistics(services: TestServices, statisticsWindow: StatisticsWindow = 'all') {
-  const range = getWindowRange(statisticsWindow, toLocalDate(services.clock.getNow()));
+  const range = getWindowRange(statisticsWindow, getToday(services));
   return services.database.runExclusive((executor) => getWindowStatistics(executor, range));
 }
 
-/** Creates a daily "Read" with one of `outcomes` for each day from `FIRST_DATE`. */
+/** The clock ends at 23:00 on the date of the last outcome, which is still editable. */
 async function createDailyHistory(outcomes: ('done' | 'missed')[]) {
-  const services = await createTestServices();
-  await createBlock(services, { taskName: 'Read', recurrence: 'daily' });
-  for (const [index, outcome] of outcomes.entries()) {
-    if (outcome === 'done') await checkInAtStart(services, 'Read', addDays(FIRST_DATE, index));
-  }
+  const { services } = await createTaskCheckIns(outcomes);
   await setClockTime(services, `${addDays(FIRST_DATE, outcomes.length - 1)}T23:00`);
   return services;
-}
-
-async function deleteFirstBlock(services: TestServices) {
-  const block = await getBlock(services, 'Read', FIRST_DATE);
-  await deleteBlock(services, { occurrenceId: block.id, scope: 'occurrence' });
 }
 
 describe('completion', () => {
@@ -75,14 +72,14 @@ describe('completion', () => {
 
   it('ignores a deleted missed block', async () => {
     const services = await createDailyHistory(['missed']);
-    await deleteFirstBlock(services);
+    await deleteTaskBlock(services, 'Read', FIRST_DATE);
 
     expect(formatCompletionRate(await readStatistics(services))).toBe('—');
   });
 
   it('counts a deleted done block', async () => {
     const services = await createDailyHistory(['done']);
-    await deleteFirstBlock(services);
+    await deleteTaskBlock(services, 'Read', FIRST_DATE);
 
     expect(await readStatistics(services)).toMatchObject({ doneCount: 1, totalMinutes: 60 });
   });

@@ -1,8 +1,6 @@
-import { setClockTime } from '@dev/testing/scheduleHelpers';
+import { getToday, setClockTime } from '@dev/testing/scheduleHelpers';
 import { createTaskHistory, type TaskHistory } from '@dev/testing/streakHelpers';
 import fc from 'fast-check';
-
-import { toLocalDate } from '@/lib/date/localDate';
 
 import {
   getBestStreakLength,
@@ -12,7 +10,7 @@ import {
 } from './sql';
 
 function readCurrentLength({ services, taskId }: TaskHistory) {
-  const today = toLocalDate(services.clock.getNow());
+  const today = getToday(services);
   return services.database.runExclusive((executor) => getStreakLength(executor, taskId, today));
 }
 

@@ -1,4 +1,4 @@
-import { buildBlockInput } from '@dev/buildBlockInput';
+import { editBlock } from '@dev/testing/editBlock';
 import {
   checkInAtStart,
   createBlock,
@@ -10,7 +10,6 @@ import { createTaskHistory, type TaskHistory } from '@dev/testing/streakHelpers'
 
 import { deleteBlock } from '@/commands/deleteBlock';
 import { moveOccurrence } from '@/commands/moveOccurrence';
-import { saveBlock } from '@/commands/saveBlock';
 import { saveCheckIn } from '@/commands/saveCheckIn';
 
 import type { StreakDay } from './types';
@@ -24,7 +23,7 @@ async function getOccurrenceId({ services }: TaskHistory, date: string) {
   return (await getBlock(services, 'Read', date)).id;
 }
 
-async function checkInAt(history: TaskHistory, date: string, dateTime: string) {
+async function checkInAtTime(history: TaskHistory, date: string, dateTime: string) {
   await setClockTime(history.services, dateTime);
   const occurrenceId = await getOccurrenceId(history, date);
   return saveCheckIn(history.services, { occurrenceId, reflection: 'Late', photo: null });
@@ -96,7 +95,7 @@ describe('a late check-in', () => {
   it('mends the previous day after both days were missed', async () => {
     const history = await createTaskHistory(['done', 'missed']);
 
-    await checkInAt(history, '2027-02-03', '2027-02-03T10:30');
+    await checkInAtTime(history, '2027-02-03', '2027-02-03T10:30');
 
     expect(await listStates(history)).toEqual(['done', 'mended', 'done']);
   });
@@ -104,7 +103,7 @@ describe('a late check-in', () => {
   it('counts for the date of its block after midnight', async () => {
     const history = await createTaskHistory([], { startMin: 1380, endMin: 1440 });
 
-    await checkInAt(history, '2027-02-01', '2027-02-02T00:40');
+    await checkInAtTime(history, '2027-02-01', '2027-02-02T00:40');
 
     expect(await readTable(history.services, 'StreakDay')).toMatchObject([
       { date: '2027-02-01', state: 'done' },
@@ -141,10 +140,7 @@ describe('an edit of today’s missed block', () => {
   });
 
   it('moves the missed day to the task that the block is reassigned to', async () => {
-    await saveBlock(history.services, {
-      input: buildBlockInput({ taskName: 'Write' }),
-      target: { occurrenceId, scope: 'occurrence' },
-    });
+    await editBlock(history.services, occurrenceId, 'occurrence', { taskName: 'Write' });
 
     const { taskId } = await getBlock(history.services, 'Write', '2027-02-02');
     expect(await listStates(history)).toEqual(['done']);

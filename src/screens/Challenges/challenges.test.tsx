@@ -1,5 +1,6 @@
 import { completeChallenges } from '@dev/testing/completeChallenges';
 import { createTestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
@@ -15,7 +16,7 @@ async function pickBox(randomValues: number[]) {
   await completeChallenges(services, '2027-02-01');
   await renderScreen(services, '/challenges');
   services.random.queueValues(randomValues);
-  fireEvent.press(await screen.findByRole('button', { name: 'Box 1' }));
+  await pressButton('Box 1');
   return services;
 }
 

@@ -1,7 +1,8 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { checkInAtStart, createBlock, getBlock } from '@dev/testing/scheduleHelpers';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { AppState } from 'react-native';
 
@@ -36,10 +37,6 @@ function setCameraPermission(status: string, canAskAgain = true) {
 
 function renderCheckIn() {
   return renderScreen(services, `/check-in/${occurrenceId}`);
-}
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function fillForm() {

@@ -1,14 +1,15 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { createTaskHistory } from '@dev/testing/streakHelpers';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 it('lists a task after it is pinned in the picker', async () => {
   const { services } = await createTaskHistory(['done', 'done']);
   await renderScreen(services, '/goals');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose a task' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Pin Read' }));
+  await pressButton('Choose a task');
+  await pressButton('Pin Read');
 
   expect(
     await screen.findByRole('button', { name: 'Read, 2 day streak. Next: today at 09:00' }),
@@ -19,7 +20,7 @@ it('announces the heatmap cell that "Earlier day" selects', async () => {
   const { services, taskId } = await createTaskHistory(['done']);
   await renderScreen(services, `/goal/${taskId}`);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Earlier day' }));
+  await pressButton('Earlier day');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Yesterday · 60 min');
 });

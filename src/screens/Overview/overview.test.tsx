@@ -1,4 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { checkInAtStart, createBlock } from '@dev/testing/scheduleHelpers';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -25,7 +26,7 @@ describe('Overview', () => {
     jest.spyOn(services.connection, 'getRows').mockRejectedValueOnce(new Error('disk I/O error'));
 
     fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByLabelText(/^Total hours, 1\.5,/)).toBeOnTheScreen();
   });
@@ -52,7 +53,7 @@ describe('Onboarding', () => {
     jest.spyOn(services.notifier, 'requestPermission').mockImplementation(requestPermission);
     await renderScreen(services, '/onboarding', { onboarded: false });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
     fireEvent.press(screen.getByRole('button', { name: 'Turn on reminders' }));
 
     expect(await screen.findByRole('tab', { name: 'Timetable' })).toBeOnTheScreen();

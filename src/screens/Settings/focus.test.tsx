@@ -1,4 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { createBlock, getBlock } from '@dev/testing/scheduleHelpers';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -23,7 +24,7 @@ it('opens the system picker without the earlier tokens after Screen Time access 
   await renderScreen(services, '/settings', { blockedAppTokens: ['revoked'] });
 
   fireEvent.press(await screen.findByRole('switch', { name: 'App blocker, Permission needed' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   await screen.findByRole('button', { name: 'Blocked apps, 4 selected' });
   expect(pickAppsSpy.mock.calls).toEqual([[[]]]);

@@ -1,4 +1,5 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { readFixture } from '@dev/testing/readFixture';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { readTable } from '@dev/testing/scheduleHelpers';
@@ -16,10 +17,6 @@ beforeEach(async () => {
   services = await createTestServices();
   await seedPianoCheckIn(services);
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Settings', () => {
   it('marks an overdue export until a backup is exported', async () => {

@@ -1,4 +1,5 @@
 import { createTestServices } from '@dev/testing/createTestServices';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { createBlock } from '@dev/testing/scheduleHelpers';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -8,10 +9,6 @@ beforeEach(async () => {
   await createBlock(services);
   await renderScreen(services, '/');
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it.each([
   ['moveLater', 'Study, 09:15 to 10:15, planned'],

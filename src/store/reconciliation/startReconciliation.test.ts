@@ -18,7 +18,6 @@ beforeEach(async () => {
   controls = createAppControls(runtime, services.clock);
   await controls.updateSettings({ blockerEnabled: true, blockedAppTokens: ['videos'] });
   await controls.createBlock({ startMin: 540, endMin: 600, recurrence: 'daily', blockApps: true });
-  await runtime.waitForReconciliation();
   await runtime.persistor.flush();
 });
 
@@ -73,14 +72,12 @@ describe('after a change', () => {
 
   it('applies a new reminderLeadMin', async () => {
     await controls.updateSettings({ reminderLeadMin: 5 });
-    await runtime.waitForReconciliation();
 
     expect(getNextFireTime()).toEqual(new Date('2027-02-02T08:55'));
   });
 
   it('unlocks when the blocker is turned off', async () => {
     await controls.updateSettings({ blockerEnabled: false });
-    await runtime.waitForReconciliation();
 
     expect(services.blocker.isBlocking()).toBe(false);
   });
@@ -149,7 +146,6 @@ describe('when scheduling a reminder fails', () => {
   beforeEach(async () => {
     services.notifier.setSchedulingFailing(true);
     await controls.createBlock({ taskName: 'Run', startMin: 420, endMin: 480 });
-    await runtime.waitForReconciliation();
   });
 
   it('logs the error', () => {

@@ -1,0 +1,5 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}

@@ -10,14 +10,16 @@ import { duplicateOccurrence } from '@/commands/duplicateOccurrence';
 import { moveOccurrence } from '@/commands/moveOccurrence';
 import { restoreDateRange } from '@/commands/restoreDateRange';
 import { saveBlock } from '@/commands/saveBlock';
+import { setGoalPinned } from '@/commands/setGoalPinned';
 import { shiftRemainingOccurrences } from '@/commands/shiftRemainingOccurrences';
 import { addDays, toLocalDate } from '@/lib/date/localDate';
+import { MINUTES_PER_DAY } from '@/lib/date/localTime';
 import { AppError } from '@/lib/errors/AppError';
 import type { BlockInput } from '@/lib/schedule/blockInput';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 
 import type { TestServices } from './createTestServices';
-import { checkInAtStart, listBlocks, setClockTime } from './scheduleHelpers';
+import { checkInAtStart, createPhoto, listBlocks, setClockTime } from './scheduleHelpers';
 
 const SAVE_FLAGS = { skipOverlappingDates: true, splitOvernight: true };
 
@@ -34,11 +36,20 @@ const TYPE_WEIGHTS = {
   cancelRange: 1,
   restoreRange: 1,
   deleteTask: 1,
+  pin: 1,
 };
 type OperationType = keyof typeof TYPE_WEIGHTS;
 
 /** Offsets from today on both sides of the 14-day horizon. */
 const dayOffsetArbitrary = fc.constantFrom(0, 0, 1, 1, 2, 2, 3, -1, 14, 15, 20);
+
+const blockFieldsArbitrary = fc.record({
+  kind: fc.constantFrom('task', 'task', 'task', 'break'),
+  startMin: fc.constantFrom(0, 360, 420, 540, 585, 600, 840, 1260, 1380),
+  recurrence: fc.constantFrom('none', 'daily', 'daily', 'weekdays', 'custom'),
+  weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
+  blockApps: fc.boolean(),
+});
 
 /** Each operation type reads the fields that it needs. */
 const operationArbitrary = fc.record({
@@ -53,28 +64,30 @@ const operationArbitrary = fc.record({
   blockIndex: fc.nat(3),
   scope: fc.constantFrom('occurrence', 'future'),
   clockDeltaMinutes: fc.constantFrom(45, 200, 700, 1440, 2880, 25_000, -90, -3000),
-  fields: fc.record({
-    taskName: fc.constantFrom('Read', 'Run', 'Бег/10 км'),
-    kind: fc.constantFrom('task', 'task', 'task', 'break'),
-    recurrence: fc.constantFrom('none', 'daily', 'daily', 'weekdays', 'custom'),
-    weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
-    blockApps: fc.boolean(),
-  }),
-  startHour: fc.constantFrom(0, 6, 7, 9, 10, 14, 21, 23),
-  hourCount: fc.constantFrom(1, 1, 2, 8),
+  fields: blockFieldsArbitrary,
+  durationMinutes: fc.constantFrom(45, 60, 60, 120, 480),
+  reflection: fc.string({ unit: 'grapheme', minLength: 1 }),
+  photoBytes: fc.option(fc.uint8Array({ minLength: 1 })),
 });
 
-export type ScheduleOperation =
-  typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type GeneratedValue<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-export const scheduleOperationsArbitrary = fc.array(fc.noBias(operationArbitrary), {
-  minLength: 20,
-  maxLength: 35,
-});
+export type ScheduleOperation = GeneratedValue<typeof operationArbitrary> & { taskName: string };
+
+/** Generates sequences of commands and clock changes for `applyScheduleOperation`. */
+export function createOperationsArbitrary(
+  taskNames: string[],
+  lengthLimits: fc.ArrayConstraints,
+): fc.Arbitrary<ScheduleOperation[]> {
+  const namedOperationArbitrary = fc
+    .tuple(operationArbitrary, fc.constantFrom(...taskNames))
+    .map(([operation, taskName]) => ({ ...operation, taskName }));
+  return fc.array(fc.noBias(namedOperationArbitrary), lengthLimits);
+}
 
 async function applyBlockOperation(
   services: TestServices,
-  { type, scope }: ScheduleOperation,
+  { type, scope, reflection, photoBytes }: ScheduleOperation,
   input: BlockInput,
   block: ScheduledBlock,
 ): Promise<UndoableChange | undefined> {
@@ -83,13 +96,12 @@ async function applyBlockOperation(
   if (type === 'delete') return deleteBlock(services, { occurrenceId, scope });
   if (type === 'duplicate') return duplicateOccurrence(services, occurrenceId);
   if (type === 'deleteTask') await deleteTask(services, block.taskId);
+  if (type === 'pin') await setGoalPinned(services, { taskId: block.taskId, isGoal: true });
   if (type === 'edit')
     await saveBlock(services, { ...SAVE_FLAGS, input, target: { occurrenceId, scope } });
   if (type === 'checkIn') {
-    const uri = services.fileStore.createTemporaryFile(new TextEncoder().encode(occurrenceId));
-    await checkInAtStart(services, block.taskName, block.date, {
-      photo: { uri, cropToSquare: false },
-    });
+    const photo = photoBytes && createPhoto(services, photoBytes);
+    await checkInAtStart(services, block.taskName, block.date, { reflection, photo });
   }
   return undefined;
 }
@@ -102,9 +114,9 @@ async function runOperation(
   const date = addDays(toLocalDate(now), operation.dayOffset);
   const endDate = operation.dayCount === null ? null : addDays(date, operation.dayCount);
   const range = { startDate: date, endDate: endDate ?? date };
-  const startMin = operation.startHour * 60;
-  const endMin = ((operation.startHour + operation.hourCount) % 24 || 24) * 60;
-  const input = { ...operation.fields, color: null, date, endDate, startMin, endMin };
+  const { fields, taskName, durationMinutes } = operation;
+  const endMin = (fields.startMin + durationMinutes) % MINUTES_PER_DAY || MINUTES_PER_DAY;
+  const input = { ...fields, taskName, color: null, date, endDate, endMin };
 
   switch (operation.type) {
     case 'create':

@@ -1,8 +1,9 @@
-import { createTestServices } from '@dev/testing/createTestServices';
+import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
 import { getToday, readTable, setClockTime } from '@dev/testing/scheduleHelpers';
 import {
   applyScheduleOperation,
-  scheduleOperationsArbitrary,
+  createOperationsArbitrary,
+  type ScheduleOperation,
 } from '@dev/testing/scheduleOperations';
 import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
@@ -12,11 +13,16 @@ import sumBy from 'lodash/sumBy';
 import { addDays, toLocalDate } from '@/lib/date/localDate';
 import { listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
 import { getOccurrenceStatus } from '@/lib/schedule/status';
+import type { BlockOccurrence } from '@/lib/schedule/types';
 
 import { undoScheduleChange } from './undoScheduleChange';
 
 const START_TIME = '2027-03-22T06:00';
 const RUN_PARAMETERS = { seed: 20270322, numRuns: 25, endOnFailure: true };
+const operationsArbitrary = createOperationsArbitrary(['Read', 'Run', 'Write'], {
+  minLength: 20,
+  maxLength: 35,
+});
 const UNDONE_TABLES = [
   'Task',
   'BlockTemplate',
@@ -27,9 +33,11 @@ const UNDONE_TABLES = [
   'DailyChallenge',
 ];
 
-/** Calls `checkStep(services, operation)` for each operation of each generated sequence. */
-function checkSequences(checkStep) {
-  const property = fc.asyncProperty(scheduleOperationsArbitrary, async (operations) => {
+/** Calls `checkStep` for each operation of each generated sequence. */
+function checkSequences(
+  checkStep: (services: TestServices, operation: ScheduleOperation) => Promise<unknown>,
+) {
+  const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
     const services = await createTestServices();
     await setClockTime(services, START_TIME);
     for (const operation of operations) await checkStep(services, operation);
@@ -37,20 +45,20 @@ function checkSequences(checkStep) {
   return fc.assert(property, RUN_PARAMETERS);
 }
 
-function checkAfterEachOperation(checkState) {
+function checkAfterEachOperation(checkState: (services: TestServices) => Promise<void>) {
   return checkSequences(async (services, operation) => {
     await applyScheduleOperation(services, operation);
     await checkState(services);
   });
 }
 
-function listBlocksAround(services, dateTime = services.clock.getNow()) {
+function listBlocksNearTime(services: TestServices, dateTime = services.clock.getNow()) {
   const date = toLocalDate(dateTime);
   const range = { startDate: addDays(date, -3), endDate: addDays(date, 45) };
   return services.database.runExclusive((executor) => listScheduledBlocks(executor, range));
 }
 
-function computeStreakDays(occurrences) {
+function computeStreakDays(occurrences: BlockOccurrence[]) {
   const counted = occurrences.filter(
     (row) => row.kind === 'task' && (!row.cancelled || row.status === 'done'),
   );
@@ -76,7 +84,7 @@ function computeStreakDays(occurrences) {
 
 it('never leaves two blocks overlapping', () =>
   checkAfterEachOperation(async (services) => {
-    const blocks = await listBlocksAround(services);
+    const blocks = await listBlocksNearTime(services);
     const overlapping = blocks.filter(
       (block, index) =>
         block.date === blocks[index + 1]?.date && block.endMin > blocks[index + 1].startMin,
@@ -97,13 +105,13 @@ it('shows the same blocks before and after a clock change', () =>
   checkSequences(async (services, operation) => {
     if (operation.type !== 'setClock') return applyScheduleOperation(services, operation);
     const dateTime = services.clock.getNow();
-    const expected = (await listBlocksAround(services, dateTime)).map(
+    const expected = (await listBlocksNearTime(services, dateTime)).map(
       ({ status, ...block }) => block,
     );
 
     await applyScheduleOperation(services, operation);
 
-    expect(await listBlocksAround(services, dateTime)).toMatchObject(expected);
+    expect(await listBlocksNearTime(services, dateTime)).toMatchObject(expected);
   }));
 
 it('loses no check-in unless its task is deleted', () =>

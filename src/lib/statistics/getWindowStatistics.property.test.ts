@@ -1,87 +1,30 @@
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { createBlock, listBlocks, readTable, setClockTime } from '@dev/testing/scheduleHelpers';
-import { addMinutes } from 'date-fns/addMinutes';
+import { getToday, readTable } from '@dev/testing/scheduleHelpers';
+import { applyScheduleOperation, createOperationsArbitrary } from '@dev/testing/scheduleOperations';
 import fc from 'fast-check';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
-import { deleteBlock } from '@/commands/deleteBlock';
-import { moveOccurrence } from '@/commands/moveOccurrence';
-import { saveCheckIn } from '@/commands/saveCheckIn';
 import type { CheckIn } from '@/lib/checkIns/types';
-import { addDays, type DateRange, toLocalDate } from '@/lib/date/localDate';
-import { toLocalDateTime } from '@/lib/date/localTime';
-import { AppError } from '@/lib/errors/AppError';
-import { hasEnded, hasStarted } from '@/lib/schedule/status';
+import { addDays, type DateRange, getEnclosingRange } from '@/lib/date/localDate';
+import { hasEnded } from '@/lib/schedule/status';
 import type { BlockOccurrence } from '@/lib/schedule/types';
 import type { Task } from '@/lib/tasks/types';
 
 import { getWindowStatistics } from './getWindowStatistics';
 
-const timeRangeArbitrary = fc
-  .tuple(fc.integer({ min: 0, max: 89 }), fc.integer({ min: 1, max: 7 }))
-  .map(([slotIndex, slotCount]) => ({
-    startMin: slotIndex * 15,
-    endMin: (slotIndex + slotCount) * 15,
-  }));
+/** More than the five tasks that `topStreaks` holds. */
+const TASK_NAMES = ['a', 'b', 'c', 'd', 'e', 'f', 'g'];
 
-/** Each `type` reads only the fields that it needs. Repeated constants are weights. */
-const actionArbitrary = fc.record({
-  type: fc.constantFrom(
-    'create',
-    'move',
-    'delete',
-    'checkIn',
-    'checkIn',
-    'checkIn',
-    'advanceClock',
-    'advanceClock',
-  ),
-  taskName: fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f', 'g'),
-  kind: fc.constantFrom('task', 'task', 'task', 'break'),
-  recurrence: fc.constantFrom('none', 'daily', 'daily', 'weekdays'),
-  scope: fc.constantFrom('occurrence', 'occurrence', 'occurrence', 'future'),
-  timeRange: timeRangeArbitrary,
-  blockIndex: fc.nat(),
-  elapsedMinutes: fc.integer({ min: 1, max: 1800 }),
+/** An end of a window, near a check-in so that windows cut through streaks. */
+const boundaryArbitrary = fc.record({
+  checkInIndex: fc.nat(),
+  dayOffset: fc.integer({ min: -2, max: 2 }),
 });
 
-const rangeArbitrary = fc
-  .tuple(fc.integer({ min: -3, max: 12 }), fc.nat(20))
-  .map(([startOffset, dayCount]) => ({
-    startDate: addDays('2027-02-01', startOffset),
-    endDate: addDays('2027-02-01', startOffset + dayCount),
-  }));
-
-type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 type ResolvedOccurrence = BlockOccurrence & { isDone: boolean; isMissed: boolean };
-
-async function runAction(services: TestServices, action: Action) {
-  const { type, taskName, kind, recurrence, scope, timeRange } = action;
-  const now = services.clock.getNow();
-  const date = toLocalDate(now);
-  if (type === 'create')
-    return createBlock(services, { taskName, kind, recurrence, date, ...timeRange });
-  if (type === 'advanceClock')
-    return setClockTime(services, addMinutes(now, action.elapsedMinutes).toISOString());
-
-  const blocks = await listBlocks(services, date);
-  const block = blocks[action.blockIndex % blocks.length];
-  if (!block) return;
-  if (type === 'move') return moveOccurrence(services, { occurrenceId: block.id, ...timeRange });
-  if (type === 'delete') return deleteBlock(services, { occurrenceId: block.id, scope });
-
-  if (!hasStarted(block, now)) {
-    await setClockTime(services, toLocalDateTime(date, block.startMin).toISOString());
-  }
-  return saveCheckIn(services, { occurrenceId: block.id, reflection: 'Done', photo: null });
-}
-
-function ignoreRefusal(error: unknown) {
-  if (!(error instanceof AppError)) throw error;
-}
 
 function isInRange(date: string, range: DateRange) {
   return date >= range.startDate && date <= range.endDate;
@@ -104,10 +47,13 @@ async function readResolvedOccurrences(services: TestServices): Promise<Resolved
 }
 
 function computeLongestRun(taskOccurrences: ResolvedOccurrence[], range: DateRange) {
-  const days = Object.entries(groupBy(taskOccurrences, 'date')).map(([date, occurrences]) => ({
-    date,
-    isDone: occurrences.some((occurrence) => occurrence.isDone),
-  }));
+  const days = Object.entries(groupBy(taskOccurrences, 'date'))
+    .map(([date, occurrences]) => ({
+      date,
+      isDone: occurrences.some((occurrence) => occurrence.isDone),
+      isMissed: occurrences.every((occurrence) => occurrence.isMissed),
+    }))
+    .filter((day) => day.isDone || day.isMissed);
   let runLength = 0;
   let maxRunLength = 0;
   for (const [index, day] of days.entries()) {
@@ -153,20 +99,26 @@ function computeReferenceStatistics(
 
 it('equals a reference calculation after any sequence of commands and clock changes', async () => {
   const property = fc.asyncProperty(
-    fc.array(actionArbitrary, { minLength: 40, maxLength: 90 }),
-    fc.array(rangeArbitrary, { minLength: 8, maxLength: 8 }),
-    async (actions, ranges) => {
+    createOperationsArbitrary(TASK_NAMES, { minLength: 40, maxLength: 90 }),
+    fc.array(fc.tuple(boundaryArbitrary, boundaryArbitrary), { minLength: 8, maxLength: 8 }),
+    async (operations, windows) => {
       const services = await createTestServices();
-      for (const action of actions) await runAction(services, action).catch(ignoreRefusal);
+      for (const operation of operations) await applyScheduleOperation(services, operation);
       const tasks = (await readTable(services, 'Task')) as Task[];
       const occurrences = await readResolvedOccurrences(services);
+      const doneDates = occurrences.filter(({ isDone }) => isDone).map(({ date }) => date);
 
-      for (const range of ranges) {
+      for (const boundaries of windows) {
+        const range = getEnclosingRange(
+          boundaries.map(({ checkInIndex, dayOffset }) =>
+            addDays(doneDates[checkInIndex % doneDates.length] ?? getToday(services), dayOffset),
+          ),
+        ) as DateRange;
         const statistics = await getWindowStatistics(services.connection, range);
         expect(statistics).toMatchObject(computeReferenceStatistics(tasks, occurrences, range));
       }
     },
   );
 
-  await fc.assert(property, { seed: 20270201, numRuns: 12 });
+  await fc.assert(property, { seed: 20270201, numRuns: 25 });
 });

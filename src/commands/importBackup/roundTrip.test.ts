@@ -1,19 +1,26 @@
+import { buildBlockInput } from '@dev/buildBlockInput';
 import { seedScenario } from '@dev/scenarios';
 import {
   exportArchive,
+  importArchive,
   listOrphanFiles,
   readDataSnapshot,
   stageArchive,
 } from '@dev/testing/backupHelpers';
 import { createTestServices, type TestServices } from '@dev/testing/createTestServices';
-import { setClockTime } from '@dev/testing/scheduleHelpers';
+import { createBlock, listBlockSummaries, setClockTime } from '@dev/testing/scheduleHelpers';
 import { applyScheduleOperation, createOperationsArbitrary } from '@dev/testing/scheduleOperations';
 import fc from 'fast-check';
 import noop from 'lodash/noop';
 
+import { toSingleDateRange } from '@/lib/date/localDate';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
 
+import { cancelDateRange } from '../cancelDateRange';
+import { copyOccurrences } from '../copyOccurrences';
 import { deleteAllData } from '../deleteAllData';
+import { restoreDateRange } from '../restoreDateRange';
+import { saveBlock } from '../saveBlock';
 import { commitImport } from './commitImport';
 
 const operationsArbitrary = createOperationsArbitrary(
@@ -68,4 +75,50 @@ it('restores three months of history, also from an export of imported data', asy
 
   await expectIdenticalRoundTrip(services, DEFAULT_SETTINGS);
   await expectIdenticalRoundTrip(services, DEFAULT_SETTINGS);
+});
+
+describe('on a new installation', () => {
+  let source: TestServices;
+  let target: TestServices;
+
+  beforeEach(async () => {
+    source = await createTestServices();
+    target = await createTestServices();
+  });
+
+  async function transferBackup() {
+    await importArchive(target, await exportArchive(source));
+  }
+
+  it.each(['2027-02-02', '2027-03-10'])('keeps the day off on %s restorable', async (date) => {
+    await createBlock(source, { recurrence: 'daily' });
+    await cancelDateRange(source, toSingleDateRange(date));
+    await transferBackup();
+    expect(await listBlockSummaries(target, date)).toEqual([]);
+
+    await restoreDateRange(target, toSingleDateRange(date));
+
+    expect(await listBlockSummaries(target, date)).toEqual(['Study 09:00–10:00']);
+  });
+
+  it('restores both halves of an overnight series', async () => {
+    const input = buildBlockInput({ startMin: 1320, endMin: 360, recurrence: 'daily' });
+    await saveBlock(source, { input, splitOvernight: true });
+
+    await transferBackup();
+
+    expect(await listBlockSummaries(target, '2027-03-10')).toEqual([
+      'Study 00:00–06:00',
+      'Study 22:00–24:00',
+    ]);
+  });
+
+  it('restores a copied day', async () => {
+    await createBlock(source);
+    await copyOccurrences(source, { sourceDate: '2027-02-01', targetDates: ['2027-03-10'] });
+
+    await transferBackup();
+
+    expect(await listBlockSummaries(target, '2027-03-10')).toEqual(['Study 09:00–10:00']);
+  });
 });

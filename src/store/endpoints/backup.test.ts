@@ -56,7 +56,13 @@ describe('commitImport', () => {
 
   it('restores Settings, also after a restart', async () => {
     const { services, store, importBackup } = await launchPianoInstallation();
-    const expectedSettings = { reminderLeadMin: 10, weekStart: 0 } as const;
+    const expectedSettings = {
+      reminderLeadMin: 10,
+      weekStart: 0,
+      clockFormat: '12h',
+      fillDayTargetHours: 5,
+      earlyCutoffMin: 630,
+    } as const;
 
     await importBackup(await exportRunArchive(expectedSettings));
 

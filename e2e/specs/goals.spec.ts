@@ -75,8 +75,13 @@ test('the chain and the check-in list load earlier pages on scroll', async ({ pa
     await oldestSegment.evaluate((element) => element.closest('[tabindex]')?.scrollBy(2000, 0));
     expect(await oldestSegment.getAttribute('aria-label')).toMatch(/^Streak chain, 2 Nov/);
   }).toPass({ intervals: [100] });
+});
 
-  await page.mouse.move(195, 700);
+test('loads earlier check-ins on scroll', async ({ page }) => {
+  await openApp(page, { scenario: 'three-months', path: '/goals' });
+  await getButton(page, /^Read, /).tap();
+  await page.getByRole('heading', { name: /check-ins$/ }).hover();
+
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     expect(await getButton(page, /^\d Nov 2026/).count()).toBeGreaterThan(0);

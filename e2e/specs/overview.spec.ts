@@ -41,9 +41,7 @@ test('7 days limits the total hours and the mosaic to that week', async ({ page 
 test('a custom range shows its check-ins, and a tile opens its detail', async ({ page }) => {
   await openApp(page, { path: '/overview' });
   await expect(page.getByText('No check-ins in this window')).toBeVisible();
-  for (const day of [1, 2, 3, 4]) {
-    await recordCheckIn(page, 'Study', `2027-02-0${day}`, `Chapter ${day}`);
-  }
+  for (const day of [1, 2, 3, 4]) await recordCheckIn(page, 'Study', `2027-02-0${day}`);
 
   await page.getByRole('radio', { name: 'Custom' }).tap();
   await page.getByRole('checkbox', { name: 'Tuesday 2 February' }).tap();
@@ -51,6 +49,13 @@ test('a custom range shows its check-ins, and a tile opens its detail', async ({
   await getButton(page, 'Show these days').tap();
   await expect(getTotalHours(page)).toHaveAccessibleName(/^Total hours, 2,/);
   await expect(getTiles(page)).toHaveCount(2);
+  await expect(getTiles(page).last()).toHaveAccessibleName(/Tuesday 2 February/);
+});
+
+test('opens the check-in of a tapped tile', async ({ page }) => {
+  await openApp(page, { path: '/overview' });
+  await recordCheckIn(page, 'Study', '2027-02-02', 'Chapter 2');
+  await recordCheckIn(page, 'Study', '2027-02-03', 'Chapter 3');
 
   await getButton(page, /^Check-in, Study, Tuesday 2 February/).tap();
   await expect(page.getByText('Chapter 2')).toBeVisible();

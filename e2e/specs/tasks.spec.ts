@@ -9,9 +9,8 @@ test.beforeEach(async ({ page }) => {
   await getButton(page, 'Study, 1 check-in').tap();
 });
 
-test('a task is renamed and recoloured once its name is unique', async ({ page }) => {
+test('saves a task only once its name is unique', async ({ page }) => {
   const nameField = page.getByRole('textbox', { name: 'Task name' });
-  await page.getByRole('radio', { name: 'Plum' }).tap();
   await nameField.fill('piano');
   await getButton(page, 'Save').tap();
   await expect(page.getByText('That name is already in use.')).toBeVisible();
@@ -20,9 +19,15 @@ test('a task is renamed and recoloured once its name is unique', async ({ page }
   await getButton(page, 'Save').tap();
 
   await expect(getButton(page, 'Thesis, 1 check-in')).toBeVisible();
-  expect(await getRows(page, `SELECT color FROM Task WHERE name = 'Thesis'`)).toEqual([
-    { color: '#8E5A9E' },
-  ]);
+});
+
+test('saves the selected colour', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Plum' }).tap();
+  await getButton(page, 'Save').tap();
+
+  await expect
+    .poll(() => getRows(page, `SELECT color FROM Task WHERE name = 'Study'`))
+    .toEqual([{ color: '#8E5A9E' }]);
 });
 
 test('deleting a task says how many check-ins go with it', async ({ page }) => {

@@ -73,15 +73,23 @@ it.each([
   expect(await listOrphanFiles(services)).toEqual([]);
 });
 
-it('preserves a Cyrillic name with a slash and a reflection of 280 code points', async () => {
-  const reflection = `${'a'.repeat(279)}😀`;
+it('preserves a Cyrillic name with a slash', async () => {
   const source = await createTestServices();
   await createBlock(source, { taskName: 'Бег/10 км' });
-  await checkInAtStart(source, 'Бег/10 км', '2027-02-01', { reflection });
 
   await importArchive(services, await exportArchive(source));
 
   expect(await readTable(services, 'Task')).toMatchObject([{ name: 'Бег/10 км' }]);
+});
+
+it('preserves a reflection of 280 code points', async () => {
+  const reflection = `${'a'.repeat(279)}😀`;
+  const source = await createTestServices();
+  await createBlock(source);
+  await checkInAtStart(source, 'Study', '2027-02-01', { reflection });
+
+  await importArchive(services, await exportArchive(source));
+
   expect(await readTable(services, 'CheckIn')).toMatchObject([{ reflection }]);
 });
 

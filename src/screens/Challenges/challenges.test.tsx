@@ -32,12 +32,20 @@ it('shows the targets of the stored challenges, not those of Settings', async ()
   expect(screen.getByText('One task ending by 10:15 am')).toBeOnTheScreen();
 });
 
-it('plays haptics and speaks the item before it opens Item Detail', async () => {
+it('plays the haptics of the reveal before it opens Item Detail', async () => {
   const { haptics } = await pickBox([0, 0]);
 
   await screen.findByText(FIRST_ITEM.description);
 
   expect(haptics.playedFeedback).toEqual(['selection', 'selection', 'impact', 'success']);
+});
+
+it('announces the item before it opens Item Detail', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await pickBox([0, 0]);
+
+  await screen.findByText(FIRST_ITEM.description);
+
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     `${FIRST_ITEM.name}, Common. New to your collection.`,
   );

@@ -139,10 +139,20 @@ describe('draft', () => {
     await waitFor(() => expect(services.fileStore.temporaryFiles.size).toBe(0));
   });
 
-  it('saves the square crop once for two presses', async () => {
+  it('saves the square crop', async () => {
     await renderCheckIn();
     await fillForm();
     fireEvent.press(screen.getByRole('switch', { name: 'Square' }));
+
+    await pressButton('Save check-in');
+
+    await screen.findByText('Checked in. Your streak has begun.');
+    expect(services.imageProcessor.requestedOptions[0]).toMatchObject({ cropToSquare: true });
+  });
+
+  it('saves once for two presses', async () => {
+    await renderCheckIn();
+    await fillForm();
     const saveButton = screen.getByRole('button', { name: 'Save check-in' });
 
     await act(async () => {
@@ -152,7 +162,7 @@ describe('draft', () => {
 
     await screen.findByText('Checked in. Your streak has begun.');
     expect(services.imageProcessor.requestedOptions).toMatchObject([
-      { cropToSquare: true },
+      { maxEdgeLength: 1600 },
       { maxEdgeLength: 320 },
     ]);
     expect(services.haptics.playedFeedback).toEqual(['success']);

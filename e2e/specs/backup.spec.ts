@@ -33,9 +33,7 @@ async function confirmImport(page: Page) {
   await getButton(page, 'Done').tap();
 }
 
-test('export, delete all and import restore the same rows, photos and Settings', async ({
-  page,
-}) => {
+test('restores the same rows, photos and Settings after deleting all data', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', path: '/settings' });
   await updateSettings(page, { weekStart: 0 });
   const expectedData = await readStoredData(page);
@@ -53,7 +51,7 @@ test('export, delete all and import restore the same rows, photos and Settings',
   await expect(getButton(page, 'Week starts on, Sunday')).toBeVisible();
 });
 
-test('an imported backup survives a restart', async ({ page }) => {
+test('keeps an imported backup across a restart', async ({ page }) => {
   await openApp(page, { scenario: null, now: '2027-02-07T08:00' });
   await skipOnboardingToSettings(page);
   await chooseBackup(page, readFixture('backup.zip'));
@@ -66,7 +64,7 @@ test('an imported backup survives a restart', async ({ page }) => {
   await expect(getButton(page, 'Export backup, 3 days ago')).toBeVisible();
 });
 
-test('a truncated file is refused with its cause', async ({ page }) => {
+test('refuses a truncated file with its cause', async ({ page }) => {
   await openApp(page, { path: '/settings' });
 
   await chooseBackup(page, readFixture('backup.zip').slice(0, 5000));

@@ -46,9 +46,7 @@ test.beforeEach(async ({ page }) => {
   await getReflectionField(page).fill(REFLECTION);
 });
 
-test('a camera check-in marks the block done and appears in its goal and the mosaic', async ({
-  page,
-}) => {
+test('shows a camera check-in on its block, in its goal and in the mosaic', async ({ page }) => {
   await pinGoal(page, 'Study');
 
   await takePhoto(page);
@@ -64,9 +62,7 @@ test('a camera check-in marks the block done and appears in its goal and the mos
   await expect(page.getByRole('img', { name: 'Photo of Study' })).toBeVisible();
 });
 
-test('a gallery photo is stored upright at 1600 px with a thumbnail and no EXIF', async ({
-  page,
-}) => {
+test('stores a gallery photo upright at 1600 px with a thumbnail and no EXIF', async ({ page }) => {
   await selectGalleryPhoto(page, await createGeotaggedPhoto());
   await expect(getPhotoPreview(page)).toBeVisible();
 
@@ -78,7 +74,7 @@ test('a gallery photo is stored upright at 1600 px with a thumbnail and no EXIF'
   ]);
 });
 
-test('a full disk stores nothing and keeps the form for another attempt', async ({ page }) => {
+test('keeps the form for another attempt when the disk is full', async ({ page }) => {
   await takePhoto(page);
   await setDiskFull(page, true);
 
@@ -96,7 +92,7 @@ test('a full disk stores nothing and keeps the form for another attempt', async 
   ]);
 });
 
-test('two taps on Save store one check-in and navigate once', async ({ page }) => {
+test('saves one check-in and navigates once on a double tap', async ({ page }) => {
   await takePhoto(page);
 
   await getButton(page, 'Save check-in').dblclick();
@@ -110,7 +106,7 @@ test('two taps on Save store one check-in and navigate once', async ({ page }) =
 test.describe('without camera permission', () => {
   test.use({ permissions: [] });
 
-  test('a check-in can be saved without a photo', async ({ page }) => {
+  test('saves a check-in without a photo', async ({ page }) => {
     await saveCheckIn(page, 'Save without a photo');
 
     expect(await getRows(page, 'SELECT photoPath FROM CheckIn')).toEqual([{ photoPath: null }]);

@@ -11,7 +11,7 @@ function isAppBlocked(page: Page, token: string) {
   return page.evaluate((value) => devControls.blocker.isBlocking(value), token);
 }
 
-test('blocks the chosen app during a task and releases it during the break', async ({ page }) => {
+test('locks the chosen app during a task and unlocks it during the break', async ({ page }) => {
   const studyBlock = getButton(page, /^Study, 14:00 to 15:00/);
   await openApp(page, { path: '/settings' });
   await createBlock(page, { startMin: 840, endMin: 900, blockApps: true });

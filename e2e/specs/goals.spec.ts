@@ -4,7 +4,7 @@ import { checkInFromTimetable, createDailyGoal } from '../support/streakHistory'
 
 const HEATMAP_CELL_PITCH = 21;
 
-test('a check-in after one missed day mends it and makes the streak 4', async ({ page }) => {
+test('mends one missed day on the next check-in', async ({ page }) => {
   await openApp(page);
   await createDailyGoal(page, 'Read', ['done', 'done', 'missed']);
 
@@ -19,7 +19,7 @@ test('a check-in after one missed day mends it and makes the streak 4', async ({
   await expect(getButton(page, 'Today, 1 h, Back at it')).toBeVisible();
 });
 
-test('a check-in after two missed days restarts the streak at 1', async ({ page }) => {
+test('restarts the streak at 1 after two missed days', async ({ page }) => {
   await openApp(page);
   await createDailyGoal(page, 'Read', ['done', 'done', 'missed', 'missed']);
 
@@ -31,7 +31,7 @@ test('a check-in after two missed days restarts the streak at 1', async ({ page 
   await expect(page.getByRole('group', { name: 'Best: 2' })).toBeVisible();
 });
 
-test('the picker pins a task that a search finds', async ({ page }) => {
+test('pins a task that a search in the picker finds', async ({ page }) => {
   await openApp(page, { path: '/goals' });
   await createBlock(page, { taskName: 'Read' });
   await createBlock(page, { taskName: 'Piano', startMin: 750, endMin: 810 });
@@ -44,7 +44,7 @@ test('the picker pins a task that a search finds', async ({ page }) => {
   await expect(getButton(page, 'Piano, 0 day streak. Next: today at 12:30')).toBeVisible();
 });
 
-test('Undo restores an unpinned goal to its position', async ({ page }) => {
+test('restores an unpinned goal to its position on Undo', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', path: '/goals' });
   await getButton(page, /^Read, /).tap();
 
@@ -55,7 +55,7 @@ test('Undo restores an unpinned goal to its position', async ({ page }) => {
   await expect(getButton(page, /day streak/).first()).toHaveAccessibleName(/^Read/);
 });
 
-test('a tapped heatmap cell shows its date and minutes', async ({ page }) => {
+test('shows the date and minutes of a tapped heatmap cell', async ({ page }) => {
   await openApp(page, { path: '/goals' });
   await createDailyGoal(page, 'Read', ['done', 'done', 'done']);
   await getButton(page, /^Read, 3 day streak/).tap();
@@ -66,7 +66,7 @@ test('a tapped heatmap cell shows its date and minutes', async ({ page }) => {
   await expect(page.getByText('Tue 2 Feb · 60 min')).toBeVisible();
 });
 
-test('the chain and the check-in list load earlier pages on scroll', async ({ page }) => {
+test('loads earlier pages of the chain on scroll', async ({ page }) => {
   await openApp(page, { scenario: 'three-months', path: '/goals' });
   await getButton(page, /^Read, /).tap();
 

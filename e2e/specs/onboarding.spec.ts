@@ -11,7 +11,7 @@ test.beforeEach(async ({ page }) => {
   await page.evaluate(() => devControls.notifier.setPermissionStatus('undetermined'));
 });
 
-test('three panels lead to the notification request', async ({ page }) => {
+test('requests the notification permission after three panels', async ({ page }) => {
   for (const title of ['Shape your day', 'Show up', 'A missed day mends in gold']) {
     await expect(page.getByRole('heading')).toContainText(title);
     await getButton(page, 'Continue').tap();
@@ -22,7 +22,7 @@ test('three panels lead to the notification request', async ({ page }) => {
   expect(await getPermissionStatus(page)).toBe('granted');
 });
 
-test('a swipe shows the next panel', async ({ page }) => {
+test('shows the next panel on a swipe', async ({ page }) => {
   await page.getByRole('heading').hover();
   await page.mouse.down();
   await page.mouse.move(20, 550, { steps: 8 });
@@ -31,7 +31,7 @@ test('a swipe shows the next panel', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Show up' })).toBeInViewport({ ratio: 1 });
 });
 
-test('declining reminders finishes onboarding permanently', async ({ page }) => {
+test('finishes permanently when reminders are declined', async ({ page }) => {
   await getButton(page, 'Skip').tap();
   await getButton(page, 'Not now').tap();
   await expect(page.getByRole('tab', { name: 'Timetable' })).toBeVisible();

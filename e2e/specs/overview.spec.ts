@@ -23,7 +23,7 @@ async function recordCheckIn(page: Page, taskName: string, date: string, reflect
   await createCheckIn(page, taskName, date, reflection);
 }
 
-test('7 days limits the total hours and the mosaic to that week', async ({ page }) => {
+test('limits the total hours and the mosaic to the 7-day window', async ({ page }) => {
   await openApp(page, { now: `${addDays(TODAY, -60)}T08:00`, path: '/settings' });
   for (const dayOffset of [-59, -50, -40, -29, -20, -10, -7, -6, -3, 0]) {
     await recordCheckIn(page, 'Study', addDays(TODAY, dayOffset));
@@ -38,7 +38,7 @@ test('7 days limits the total hours and the mosaic to that week', async ({ page 
   await expect(getTiles(page)).toHaveCount(3);
 });
 
-test('a custom range shows its check-ins, and a tile opens its detail', async ({ page }) => {
+test('shows the check-ins of a custom range', async ({ page }) => {
   await openApp(page, { path: '/overview' });
   await expect(page.getByText('No check-ins in this window')).toBeVisible();
   for (const day of [1, 2, 3, 4]) await recordCheckIn(page, 'Study', `2027-02-0${day}`);
@@ -61,7 +61,7 @@ test('opens the check-in of a tapped tile', async ({ page }) => {
   await expect(page.getByText('Chapter 2')).toBeVisible();
 });
 
-test('the mosaic loads older pages and mounts a bounded number of tiles', async ({ page }) => {
+test('mounts a bounded number of tiles while older pages load', async ({ page }) => {
   await openApp(page, { scenario: 'five-years', path: '/overview' });
   await page.getByRole('radio', { name: 'All time' }).tap();
   await getTotalHours(page).hover();
@@ -75,7 +75,7 @@ test('the mosaic loads older pages and mounts a bounded number of tiles', async 
   expect(await getTiles(page).count()).toBeLessThan(MAX_MOUNTED_TILE_COUNT);
 });
 
-test('the journal combines a search with a task filter', async ({ page }) => {
+test('combines a search with a task filter in the journal', async ({ page }) => {
   await openApp(page, { path: '/overview' });
   await recordCheckIn(page, 'Read', '2027-02-01', 'Глава у реки');
   await recordCheckIn(page, 'Run', '2027-02-02', 'Вдоль реки');

@@ -18,7 +18,7 @@ async function completeChallenges(page: Page) {
   }
 }
 
-test('acceptance check 8: a pick adds one item and locks the boxes', async ({ page }) => {
+test('adds one item and locks the boxes on a pick', async ({ page }) => {
   await openApp(page, { scenario: 'challenges-complete', path: '/collection' });
   await expect(page.getByText('0 of 60')).toBeVisible();
   await getButton(page, /^Find your first piece/).tap();
@@ -75,7 +75,7 @@ test('scrolls Collection to the picked item', async ({ page }) => {
   await expect(getButton(page, `${LAST_ITEM.name}, Legendary, 1 owned`)).toBeInViewport();
 });
 
-test('the chip and a card follow a block that is added from the card', async ({ page }) => {
+test('updates the chip and a card after a block is added from that card', async ({ page }) => {
   await openApp(page, { now: '2027-02-01T16:00' });
   await createBlock(page, { startMin: 540, endMin: 960 });
   await getButton(page, 'Challenges, 0 of 3').tap();
@@ -90,7 +90,7 @@ test('the chip and a card follow a block that is added from the card', async ({ 
   await expect(getButton(page, 'Challenges, 1 of 3')).toBeVisible();
 });
 
-test('an unreachable challenge opens tomorrow on the Timetable', async ({ page }) => {
+test('opens tomorrow on the Timetable from an unreachable challenge', async ({ page }) => {
   await openApp(page, { now: '2027-02-01T08:46', path: '/challenges' });
 
   await getButton(page, 'Plan tomorrow').tap();

@@ -30,7 +30,7 @@ test('saves the selected colour', async ({ page }) => {
     .toEqual([{ color: '#8E5A9E' }]);
 });
 
-test('deleting a task says how many check-ins go with it', async ({ page }) => {
+test('deletes a task after a confirmation that counts its check-ins', async ({ page }) => {
   await getButton(page, 'Delete task').tap();
   await expect(page.getByRole('dialog')).toContainText('1 check-in');
 

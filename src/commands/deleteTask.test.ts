@@ -98,7 +98,7 @@ it('removes the challenge progress of the task, on earlier dates too', async () 
   expect(await readTable(services, 'DailyChallenge')).toMatchObject(Array(6).fill({ progress: 0 }));
 });
 
-it('rejects an unknown taskId', async () => {
+it('refuses an unknown taskId', async () => {
   await expect(deleteTask(services, 'unknown')).rejects.toHaveProperty(
     'detail.code',
     'task_not_found',
@@ -130,7 +130,7 @@ describe('with a day of its series reassigned to another task', () => {
     expect(await readTable(services, 'StreakDay')).toMatchObject([{ date: TODAY, state: 'done' }]);
   });
 
-  it('leaves the rest of the former series alone when that block is made to recur', async () => {
+  it('does not change the former series when that block becomes recurring', async () => {
     await editTaskBlock('Study', '2027-02-03', 'occurrence', { taskName: 'Piano' });
     await editTaskBlock('Study', '2027-02-10', 'future', { taskName: 'Run' });
     await deleteTask(services, studyTaskId);

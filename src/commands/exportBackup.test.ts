@@ -49,7 +49,7 @@ it('omits blockedAppTokens from the Settings', async () => {
   expect(readBackupJson(archive).settings).toEqual(expectedSettings);
 });
 
-it('exports a check-in whose photo file has been lost', async () => {
+it('exports a check-in whose photo file is missing', async () => {
   services.fileStore.files.clear();
 
   const stagedImport = await stageArchive(services, await exportArchive(services));
@@ -77,7 +77,11 @@ it.each([
 });
 
 it.each<[string, RegExp, () => unknown]>([
-  ['free space is short', /enough free space/, () => (services.fileStore.availableByteCount = 100)],
+  [
+    'free space is insufficient',
+    /enough free space/,
+    () => (services.fileStore.availableByteCount = 100),
+  ],
   [
     'an import would refuse a row',
     /table CheckIn, row 1/,

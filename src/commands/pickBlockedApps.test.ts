@@ -14,7 +14,7 @@ it('accepts 50 tokens', async () => {
   expect(await pickTokens(times(50, String))).toHaveLength(50);
 });
 
-it('rejects 51 tokens with the limit', async () => {
+it('refuses 51 tokens with the limit', async () => {
   await expect(pickTokens(times(51, String))).rejects.toMatchObject({
     detail: { code: 'blocked_app_limit', limit: 50 },
   });

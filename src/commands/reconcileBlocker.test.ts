@@ -32,7 +32,7 @@ it.each([
   ['14:00', true],
   ['14:59', true],
   ['15:00', false],
-])('at %s, sets isActive to %s for a task from 14:00 to 15:00', async (time, expected) => {
+])('sets isActive at %s to %s for a task from 14:00 to 15:00', async (time, expected) => {
   await reconcileAtTime(`2027-02-01T${time}`);
 
   expect(services.blocker.isActive).toBe(expected);

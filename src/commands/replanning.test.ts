@@ -9,6 +9,7 @@ import {
 } from '@dev/testing/scheduleHelpers';
 
 import { cancelDateRange } from './cancelDateRange';
+import type { UndoableChange } from './common/runUndoableChange';
 import { copyOccurrences } from './copyOccurrences';
 import { duplicateOccurrence } from './duplicateOccurrence';
 import { restoreDateRange } from './restoreDateRange';
@@ -38,7 +39,7 @@ describe('shiftRemainingOccurrences', () => {
     ]);
   });
 
-  it('leaves an ended block', async () => {
+  it('does not move an ended block', async () => {
     await setClockTime(services, `${TODAY}T10:00`);
 
     await shiftRemainingOccurrences(services, 15);
@@ -49,7 +50,7 @@ describe('shiftRemainingOccurrences', () => {
     ]);
   });
 
-  it('leaves the other dates of a series', async () => {
+  it('does not change the other dates of a series', async () => {
     await shiftRemainingOccurrences(services, 30);
 
     expect(await listBlockSummaries(services, TOMORROW)).toEqual(['Study 09:00–10:00']);
@@ -67,7 +68,7 @@ describe('shiftRemainingOccurrences', () => {
     ]);
   });
 
-  it('names the block that would meet a done block', async () => {
+  it('names the block that would overlap a done block', async () => {
     await checkInAtStart(services, 'Read', TODAY);
     await setClockTime(services, `${TODAY}T08:00`);
 
@@ -193,7 +194,7 @@ describe('cancelDateRange', () => {
 });
 
 describe('undoScheduleChange', () => {
-  let change;
+  let change: UndoableChange;
 
   beforeEach(async () => {
     change = await shiftRemainingOccurrences(services, 30);

@@ -47,7 +47,7 @@ it.each([
   ['a whitespace-only name', { name: '  ' }, 'invalid_task_name'],
   ['a name of 41 code points', { name: 'a'.repeat(41) }, 'invalid_task_name'],
   ['an unknown taskId', { taskId: 'unknown' }, 'task_not_found'],
-])('rejects %s', async (_, changes, expectedCode) => {
+])('refuses %s', async (_, changes, expectedCode) => {
   const tasksBefore = await readTable(services, 'Task');
 
   await expect(updateStudyTask(changes)).rejects.toHaveProperty('detail.code', expectedCode);

@@ -130,7 +130,7 @@ it.each(['occurrence', 'future'] as const)(
   },
 );
 
-it('refuses a series that meets another series beyond the horizon, and names it', async () => {
+it('refuses a series that overlaps another series beyond the horizon, and names it', async () => {
   await createBlock(services, {
     taskName: 'Choir',
     date: '2027-09-01',
@@ -153,7 +153,7 @@ it('accepts two series at one time on different weekdays', async () => {
   ]);
 });
 
-describe('when a series meets a single block beyond the horizon', () => {
+describe('when a series overlaps a single block beyond the horizon', () => {
   const input = buildBlockInput({ startMin: 570, endMin: 630, recurrence: 'daily' });
 
   beforeEach(() => createBlock(services, { taskName: 'Dentist', date: '2027-03-10' }));

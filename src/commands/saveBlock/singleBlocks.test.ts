@@ -19,7 +19,7 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-async function createBlocksNamed(taskNames) {
+async function createHourlyBlocks(taskNames: string[]) {
   for (const [index, taskName] of taskNames.entries()) {
     services.clock.setTime(`${TODAY}T06:0${index}`);
     await createBlock(services, { taskName, startMin: 540 + index * 60, endMin: 600 + index * 60 });
@@ -32,7 +32,7 @@ async function listSuggestedNames(searchText = '') {
 }
 
 it('accepts blocks that touch', async () => {
-  await createBlocksNamed(['Study', 'Read']);
+  await createHourlyBlocks(['Study', 'Read']);
 
   expect(await listBlockSummaries(services, TODAY)).toEqual([
     'Study 09:00–10:00',
@@ -86,31 +86,31 @@ it('refuses to change the times of a done block', async () => {
 });
 
 it('matches names regardless of case, outer whitespace and normalization form', async () => {
-  await createBlocksNamed(['Ölçüm', 'ölçüm ', 'Café'.normalize('NFC'), 'Café'.normalize('NFD')]);
+  await createHourlyBlocks(['Ölçüm', 'ölçüm ', 'Café'.normalize('NFC'), 'Café'.normalize('NFD')]);
 
   expect(await listSuggestedNames()).toEqual(['Café', 'Ölçüm']);
 });
 
 it.each([`${'a'.repeat(39)}😀`, "100%_'; --"])('stores the name %s unchanged', async (taskName) => {
-  await createBlocksNamed([taskName]);
+  await createHourlyBlocks([taskName]);
 
   expect(await listSuggestedNames()).toEqual([taskName]);
 });
 
 it('treats % as text in autocomplete', async () => {
-  await createBlocksNamed([`${'a'.repeat(39)}😀`, "100%_'; --"]);
+  await createHourlyBlocks([`${'a'.repeat(39)}😀`, "100%_'; --"]);
 
   expect(await listSuggestedNames('%')).toEqual(["100%_'; --"]);
 });
 
 it('lists the most recently used name first', async () => {
-  await createBlocksNamed(['Read', 'Study', 'Read']);
+  await createHourlyBlocks(['Read', 'Study', 'Read']);
 
   expect(await listSuggestedNames()).toEqual(['Read', 'Study']);
 });
 
 it('gives a new task the least used colour', async () => {
-  await createBlocksNamed(['Study', 'Read']);
+  await createHourlyBlocks(['Study', 'Read']);
 
   expect(await getBlock(services, 'Read', TODAY)).toMatchObject({ color: TASK_COLORS[1].hex });
 });

@@ -238,7 +238,7 @@ describe('streak', () => {
   );
 
   it.each(cases)(
-    'findMendableDate predicts $mendedDate after $missCount missed days',
+    'predicts the mendable date $mendedDate after $missCount missed days',
     async ({ date, mendedDate }) => {
       const { taskId } = (await submitCheckIn()).checkIn;
       await setClockTime(services, `${date}T23:00`);

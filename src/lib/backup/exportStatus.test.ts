@@ -13,30 +13,30 @@ describe('isExportOverdue', () => {
     await seedPianoCheckIn(services);
   });
 
-  async function isOverdueOn(today: string) {
+  async function isOverdueOnDate(today: string) {
     return isExportOverdue(await services.database.runExclusive(getExportStatus), today);
   }
 
   it('returns false 29 days after the first unexported check-in', async () => {
-    expect(await isOverdueOn('2027-03-02')).toBe(false);
+    expect(await isOverdueOnDate('2027-03-02')).toBe(false);
   });
 
   it('returns true 30 days after the first unexported check-in', async () => {
-    expect(await isOverdueOn('2027-03-03')).toBe(true);
+    expect(await isOverdueOnDate('2027-03-03')).toBe(true);
   });
 
   it('returns false when an old export contains every check-in', async () => {
     await exportArchive(services);
 
-    expect(await isOverdueOn('2028-01-01')).toBe(false);
+    expect(await isOverdueOnDate('2028-01-01')).toBe(false);
   });
 
   it('counts from the first check-in after the last export', async () => {
     await exportArchive(services);
     await checkInAtStart(services, 'Piano', '2027-02-10');
 
-    expect(await isOverdueOn('2027-03-11')).toBe(false);
-    expect(await isOverdueOn('2027-03-12')).toBe(true);
+    expect(await isOverdueOnDate('2027-03-11')).toBe(false);
+    expect(await isOverdueOnDate('2027-03-12')).toBe(true);
   });
 });
 

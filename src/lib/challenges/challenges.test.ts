@@ -45,7 +45,7 @@ describe('fill_day', () => {
     [465, false],
     [480, true],
     [495, true],
-  ])('with %i planned minutes has complete %s', async (minutes, complete) => {
+  ])('marks %i planned minutes with complete %s', async (minutes, complete) => {
     await createBlock(services, { startMin: 540, endMin: 540 + minutes });
 
     expect(await getChallenge('fill_day')).toMatchObject({ complete });
@@ -71,7 +71,7 @@ describe('early_task', () => {
   it.each([
     [465, true],
     [480, false],
-  ])('with a check-in for endMin %i has complete %s', async (endMin, complete) => {
+  ])('marks a check-in for endMin %i with complete %s', async (endMin, complete) => {
     await createBlock(services, { startMin: 420, endMin });
 
     await checkInAtStart(services, 'Study', '2027-02-01');
@@ -135,7 +135,7 @@ describe('check_in_count', () => {
   it.each([
     [['Run', 'Read'], false],
     [['Run', 'Read', 'Study'], true],
-  ])('with check-ins for %j has complete %s', async (taskNames, complete) => {
+  ])('marks check-ins for %j with complete %s', async (taskNames, complete) => {
     for (const [index, taskName] of taskNames.entries()) {
       const startMin = 540 + index * 60;
       await createBlock(services, { taskName, startMin, endMin: startMin + 60 });
@@ -174,7 +174,7 @@ describe('midnight rollover', () => {
   });
 });
 
-describe('personal targets', () => {
+describe('a change of personal targets', () => {
   async function changeTargetsAndRefresh(refreshTime: string) {
     const { store } = await launchApp(services);
     store.dispatch(updateSettings({ fillDayTargetHours: 2, earlyCutoffMin: 660 }));
@@ -182,14 +182,14 @@ describe('personal targets', () => {
     await store.dispatch(refreshApp());
   }
 
-  it('do not apply today', async () => {
+  it('does not apply today', async () => {
     await changeTargetsAndRefresh('2027-02-01T23:59');
 
     expect(await getChallenge('fill_day')).toMatchObject({ target: 480 });
     expect(await getChallenge('early_task')).toMatchObject({ cutoffMin: 480 });
   });
 
-  it('apply from tomorrow', async () => {
+  it('applies from tomorrow', async () => {
     await changeTargetsAndRefresh('2027-02-02T00:00');
 
     await createBlock(services, { date: '2027-02-02', startMin: 525, endMin: 645 });

@@ -74,7 +74,7 @@ describe('findGoalDetail', () => {
     expect(detail?.heatmapDays[1]).toEqual({ date: '2027-02-02', state: 'mended', minutes: 0 });
   });
 
-  it('sums the minutes of a day’s check-ins', async () => {
+  it('sums the minutes of the check-ins on one date', async () => {
     const history = await createTaskHistory([]);
     await createBlock(history.services, { taskName: 'Read', startMin: 600, endMin: 630 });
     await setClockTime(history.services, '2027-02-01T10:00');
@@ -97,7 +97,7 @@ describe('the status of a goal', () => {
     ['2027-02-02T11:01', 'Check in tomorrow to mend today'],
     ['2027-02-03T06:00', 'Check in today to mend Tuesday'],
     ['2027-02-03T12:00', 'Next: tomorrow at 09:00'],
-  ])('at %s, with only 02-01 done, is "%s"', async (dateTime, expectedText) => {
+  ])('describes %s, with only 02-01 done, as "%s"', async (dateTime, expectedText) => {
     const history = await createTaskHistory(['done']);
     await setClockTime(history.services, dateTime);
 

@@ -111,7 +111,7 @@ describe('a late check-in', () => {
   });
 });
 
-describe('an edit of today’s missed block', () => {
+describe("an edit of today's missed block", () => {
   let history: TaskHistory;
   let occurrenceId: string;
 

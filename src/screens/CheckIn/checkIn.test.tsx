@@ -193,7 +193,7 @@ describe('draft', () => {
     expect(await screen.findByText(/All three challenges are complete/)).toBeOnTheScreen();
   });
 
-  it('survives the reminder of another block', async () => {
+  it('keeps its values while a reminder opens another block', async () => {
     await createBlock(services, { taskName: 'Piano', startMin: 600, endMin: 660 });
     const pianoBlock = await getBlock(services, 'Piano', '2027-02-01');
     await renderCheckIn();

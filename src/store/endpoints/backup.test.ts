@@ -91,7 +91,7 @@ describe('commitImport', () => {
     expect(bodies).not.toContain('Piano starts now — check in');
   });
 
-  it('lifts the lock, even when the backup has the same running block', async () => {
+  it('unlocks, even when the backup has the same running block', async () => {
     const { services, store, importBackup } = await launchPianoInstallation();
     expect(services.blocker.isBlocking()).toBe(true);
 
@@ -178,7 +178,7 @@ describe('deleteAllData', () => {
     expect(services.notifier.listPendingNotifications()).toEqual([]);
   });
 
-  it('lifts the lock and clears its schedule', async () => {
+  it('unlocks and clears the blocking schedule', async () => {
     const { services, deleteAllData } = await launchPianoInstallation();
 
     await deleteAllData();

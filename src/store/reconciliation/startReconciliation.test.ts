@@ -49,7 +49,7 @@ describe('at launch', () => {
     expect(listScheduledSpy).not.toHaveBeenCalled();
   });
 
-  it('does not lift a lock that is in force', async () => {
+  it('does not unlock during a blocking interval', async () => {
     await runMinuteTick('2027-02-01T09:30');
     const setActiveSpy = jest.spyOn(services.blocker, 'setActive');
 
@@ -197,7 +197,7 @@ describe('watcher', () => {
     ['07:59', false],
     ['08:00', true],
     ['09:30', true],
-  ])('at %s, isWatcherRunning is %s for a lock from 09:00', async (time, expected) => {
+  ])('sets isWatcherRunning at %s to %s for a lock from 09:00', async (time, expected) => {
     await runMinuteTick(`2027-02-01T${time}`);
 
     expect(services.blocker.isWatcherRunning()).toBe(expected);

@@ -36,7 +36,7 @@ describe('hasPermission', () => {
     [['usageAccess'], false],
     [['overlay'], false],
     [['usageAccess', 'overlay'], true],
-  ])('with %j granted returns %s', async (permissions, expected) => {
+  ])('maps the granted permissions %j to %s', async (permissions, expected) => {
     setGrantedPermissions(permissions);
 
     expect(await blocker.hasPermission()).toBe(expected);

@@ -24,8 +24,8 @@ function buildInterval(startMin: number, endMin: number, date = '2027-02-01'): B
   return { date, startMin, endMin, tasks: [{ name: 'Study', endMin }], unlockTimeText: '' };
 }
 
-function buildHourlyIntervals(count: number, durationMin: number) {
-  return times(count, (hour) => buildInterval(hour * 60, hour * 60 + durationMin));
+function buildHourlyIntervals(count: number, durationMinutes: number) {
+  return times(count, (hour) => buildInterval(hour * 60, hour * 60 + durationMinutes));
 }
 
 function setSchedule(intervals: BlockingInterval[]) {
@@ -128,7 +128,7 @@ describe('setActive', () => {
   it.each([
     [true, TOKENS],
     [false, []],
-  ])('with isActive %s locks %j', async (isActive, expectedTokens) => {
+  ])('maps isActive %s to the locked tokens %j', async (isActive, expectedTokens) => {
     await createIosBlocker().setActive(TOKENS, isActive);
 
     expect(nativeModule.setLockedTokens).toHaveBeenCalledWith(expectedTokens);
@@ -136,7 +136,7 @@ describe('setActive', () => {
 });
 
 describe('listMissingPermissions', () => {
-  async function listAfterPolling(blocker = createIosBlocker()) {
+  async function listPermissionsAfterPolling(blocker = createIosBlocker()) {
     const permissions = blocker.listMissingPermissions();
     await jest.runAllTimersAsync();
     return permissions;
@@ -152,27 +152,27 @@ describe('listMissingPermissions', () => {
   it('returns screenTime when authorization is denied', async () => {
     nativeModule.getAuthorizationStatus.mockResolvedValue('denied');
 
-    expect(await listAfterPolling()).toEqual(['screenTime']);
+    expect(await listPermissionsAfterPolling()).toEqual(['screenTime']);
   });
 
   it('waits for an approval that iOS reports late', async () => {
     setTimeout(() => nativeModule.getAuthorizationStatus.mockResolvedValue('approved'), 500);
 
-    expect(await listAfterPolling()).toEqual([]);
+    expect(await listPermissionsAfterPolling()).toEqual([]);
   });
 
   it('polls only on the first call', async () => {
     const blocker = createIosBlocker();
-    await listAfterPolling(blocker);
+    await listPermissionsAfterPolling(blocker);
     nativeModule.getAuthorizationStatus.mockClear();
 
-    await listAfterPolling(blocker);
+    await listPermissionsAfterPolling(blocker);
 
     expect(nativeModule.getAuthorizationStatus).toHaveBeenCalledTimes(1);
   });
 
   it('does not prompt when no activity is registered', async () => {
-    await listAfterPolling();
+    await listPermissionsAfterPolling();
 
     expect(nativeModule.requestAuthorization).not.toHaveBeenCalled();
   });
@@ -184,13 +184,13 @@ describe('listMissingPermissions', () => {
       return true;
     });
 
-    expect(await listAfterPolling()).toEqual([]);
+    expect(await listPermissionsAfterPolling()).toEqual([]);
   });
 
   it('returns screenTime when the restoring request fails', async () => {
     activityNames.add('540-600');
     nativeModule.requestAuthorization.mockRejectedValue(new Error('networkError'));
 
-    expect(await listAfterPolling()).toEqual(['screenTime']);
+    expect(await listPermissionsAfterPolling()).toEqual(['screenTime']);
   });
 });

@@ -12,6 +12,8 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useToast } from './Toast';
+
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(noop);
 
 /** Draws each `Overlay` above `children`, which screen readers skip while one is mounted. */
@@ -31,12 +33,14 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
 export function Overlay({ children }: PropsWithChildren): ReactNode {
   const setOverlayCount = use(OverlayCountContext);
+  const { dismissMessage } = useToast();
 
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
+    dismissMessage();
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+  }, [dismissMessage, setOverlayCount]);
 
   return <Portal>{children}</Portal>;
 }

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
 import { EmptyState } from './EmptyState';
+import { useHasElapsed } from './useHasElapsed';
 
 /** Most reads finish sooner, so they show no spinner. */
 const SPINNER_DELAY_MS = 300;
@@ -15,12 +16,7 @@ interface QueryFallbackProps {
 
 function DelayedSpinner(): ReactNode {
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.spinner}>

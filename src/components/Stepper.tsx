@@ -72,6 +72,11 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -4 },
-  value: { justifyContent: 'center', minWidth: 78, minHeight: MIN_TOUCH_SIZE },
+  value: {
+    justifyContent: 'center',
+    minWidth: 78,
+    paddingHorizontal: 6,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   valueText: { fontSize: 16, fontVariant: ['tabular-nums'] },
 });

@@ -87,7 +87,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { backgroundEnd } = useTheme().colors;
-  const selectedRouteName = state.routes[state.index]?.name;
+  const selectedRoute = state.routes[state.index];
+
+  function selectTab(routeName: string): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
 
   return (
     <View style={[styles.container, { paddingBottom }]}>
@@ -102,8 +108,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             key={routeName}
             label={label}
             icon={icon}
-            isSelected={routeName === selectedRouteName}
-            onPress={() => navigation.navigate(routeName)}
+            isSelected={routeName === selectedRoute?.name}
+            onPress={() => selectTab(routeName)}
           />
         ))}
       </View>

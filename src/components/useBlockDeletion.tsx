@@ -22,7 +22,8 @@ export function useBlockDeletion(block: ScheduledBlock, onDeleted: () => void): 
   const submitDeletion = useSubmitOnce(async (scope: EditScope) => {
     setIsDialogOpen(false);
     const mutation = deleteBlock({ occurrenceId: block.id, scope });
-    const change = await reportChange(mutation, () => `Deleted “${block.taskName}”.`);
+    const scopeText = scope === 'future' ? ' from this day on' : '';
+    const change = await reportChange(mutation, () => `Deleted “${block.taskName}”${scopeText}.`);
     if (change) onDeleted();
     return change !== undefined;
   });

@@ -28,10 +28,11 @@ export function useUndoToast(): ReportChange {
       toast.showError(error);
       return undefined;
     }
-    toast.showMessage(getMessage(change), {
-      label: 'Undo',
-      onPress: () => void undoChange(change),
-    });
+    const isEmpty = [change.before, change.after].every(
+      (rows) => Object.values(rows).flat().length === 0,
+    );
+    const undoAction = { label: 'Undo', onPress: () => void undoChange(change) };
+    toast.showMessage(getMessage(change), isEmpty ? undefined : undoAction);
     return change;
   };
 }

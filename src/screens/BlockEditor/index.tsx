@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { PropsWithChildren, ReactNode } from 'react';
 
@@ -7,17 +7,15 @@ import { navigateBack } from '@/components/navigateBack';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { getWeekRange, isValidDate } from '@/lib/date/localDate';
+import { useToast } from '@/components/Toast';
+import { getWeekRange } from '@/lib/date/localDate';
 import { isValidTimeRange, NEW_BLOCK_DEFAULTS } from '@/lib/schedule/blockInput';
 import { suggestTimeRange } from '@/lib/schedule/freeSlots';
 import { useGetEditedBlockQuery, useGetScheduleQuery } from '@/store/endpoints/schedule';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 
 import { BlockForm } from './components/BlockForm';
-
-type RouteParameters = Partial<
-  Record<'occurrenceId' | 'taskName' | 'date' | 'startMin' | 'endMin', string>
->;
+import { type EditorParameters, useEditorParameters } from './hooks/useEditorParameters';
 
 function FallbackLayout({ children }: PropsWithChildren): ReactNode {
   return (
@@ -28,12 +26,12 @@ function FallbackLayout({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function NewBlockEditor({ parameters }: { parameters: RouteParameters }): ReactNode {
+function NewBlockEditor({ parameters }: { parameters: EditorParameters }): ReactNode {
   const now = useNow();
   const today = useToday();
-  const { taskName = '' } = parameters;
+  const { taskName, startMin, endMin } = parameters;
   const blockApps = useSetting('blockerEnabled');
-  const date = parameters.date && isValidDate(parameters.date) ? parameters.date : today;
+  const date = parameters.date > today ? parameters.date : today;
   const query = useGetScheduleQuery(getWeekRange(date, useSetting('weekStart')));
   if (!query.data) {
     return (
@@ -44,12 +42,8 @@ function NewBlockEditor({ parameters }: { parameters: RouteParameters }): ReactN
   }
 
   const blocks = query.data.blocks.filter((block) => block.date === date);
-  const requestedRange = {
-    startMin: Number(parameters.startMin),
-    endMin: Number(parameters.endMin),
-  };
-  const range = isValidTimeRange(requestedRange)
-    ? requestedRange
+  const range = isValidTimeRange({ startMin, endMin })
+    ? { startMin, endMin }
     : suggestTimeRange(blocks, date, now);
   return (
     <BlockForm initialInput={{ ...NEW_BLOCK_DEFAULTS, ...range, date, taskName, blockApps }} />
@@ -77,7 +71,10 @@ function ExistingBlockEditor({ occurrenceId }: { occurrenceId: string }): ReactN
 }
 
 export function BlockEditorScreen(): ReactNode {
-  const parameters = useLocalSearchParams<RouteParameters>();
+  const parameters = useEditorParameters();
+  // An earlier toast would cover the form's error message.
+  useFocusEffect(useToast().dismissMessage);
+
   return (
     <Screen>
       {parameters.occurrenceId ? (

@@ -5,6 +5,7 @@ export const MINUTE_HEIGHT = HOUR_HEIGHT / MINUTES_PER_HOUR;
 export const GRID_TOP_PADDING = 16;
 export const LABEL_COLUMN_WIDTH = 62;
 export const CHECK_IN_BADGE_WIDTH = 98;
+export const BLOCK_CONTENT_MAX_HEIGHT = 130;
 export const BLOCK_MAX_FONT_SCALE = 1.5;
 
 /** The space below 24:00 that lets it scroll clear of the add button and the action bar. */

@@ -4,10 +4,9 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { formatDate, getRelativeDayName } from '@/lib/date/format';
-import { getWeekRange, type LocalDate } from '@/lib/date/localDate';
+import { getWeekRange } from '@/lib/date/localDate';
 import { useGetScheduleQuery } from '@/store/endpoints/schedule';
-import { useAppDispatch, useAppSelector, useSetting, useToday } from '@/store/hooks';
-import { setSelectedDate } from '@/store/slices/timetable';
+import { useSetting, useToday } from '@/store/hooks';
 
 import { ChallengesChip } from './components/ChallengesChip';
 import { DateSwitcher } from './components/DateSwitcher';
@@ -17,12 +16,12 @@ import { DayOffCard } from './components/DayOffCard';
 import { FloatingControls } from './components/FloatingControls';
 import { LateCheckInBanner } from './components/LateCheckInBanner';
 import { NotificationBanner } from './components/NotificationBanner';
+import { useSelectedDate } from './hooks/useSelectedDate';
 import type { TimetableDay } from './types';
 
 export function TimetableScreen(): ReactNode {
-  const dispatch = useAppDispatch();
   const today = useToday();
-  const date = useAppSelector((state) => state.timetable.selectedDate) ?? today;
+  const [date, selectDate] = useSelectedDate();
   // One query serves the week strip and all seven days, so most day changes need no read.
   const weekRange = getWeekRange(date, useSetting('weekStart'));
   const weekQuery = useGetScheduleQuery(weekRange);
@@ -37,15 +36,11 @@ export function TimetableScreen(): ReactNode {
     isDayOff: week?.dayOffDates.includes(date) ?? false,
   };
 
-  function selectDate(selectedDate: LocalDate): void {
-    dispatch(setSelectedDate(selectedDate === today ? null : selectedDate));
-  }
-
   return (
     <Screen>
       <TabHeader title={getRelativeDayName(date, today) ?? formatDate(date, 'dayAndMonth')}>
         <ChallengesChip />
-        <DayMenu day={day} />
+        <DayMenu key={today} day={day} />
       </TabHeader>
       <DateSwitcher
         date={date}

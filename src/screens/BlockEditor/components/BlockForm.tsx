@@ -11,10 +11,11 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { getScheduleErrorMessage } from '@/lib/errors/scheduleErrors';
 import { type BlockInput, getTaskName, listInvalidFields } from '@/lib/schedule/blockInput';
 import { splitAtMidnight } from '@/lib/schedule/overnight';
 import type { ScheduledBlock } from '@/lib/schedule/types';
-import { useServices, useSetting } from '@/store/hooks';
+import { useServices, useSetting, useToday } from '@/store/hooks';
 
 import { useSaveFlow } from '../hooks/useSaveFlow';
 import { DeleteButton } from './DeleteButton';
@@ -40,9 +41,12 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
   const isBlockerEnabled = useSetting('blockerEnabled');
   // The suggested times follow the clock; the form keeps those that it opened with.
   const [initialInput] = useState(props.initialInput);
-  const [input, setInput] = useState(initialInput);
+  const [draft, setDraft] = useState(initialInput);
+  // A new block moves to the new day at midnight; an existing one becomes read-only.
+  const input = { ...draft, date: props.initialInput.date };
+  const isPast = input.date < useToday();
   const [didAttemptSave, setDidAttemptSave] = useState(false);
-  const { discardDialog, disableGuard } = useDiscardGuard(!isEqual(input, initialInput));
+  const { discardDialog, disableGuard } = useDiscardGuard(!isEqual(draft, initialInput));
 
   function closeEditor(): void {
     disableGuard();
@@ -56,12 +60,16 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
   const invalidFields = allInvalidFields.filter((field) => field !== 'taskName' || !isNamePending);
 
   function updateInput(changes: Partial<BlockInput>): void {
-    setInput((previous) => ({ ...previous, ...changes }));
+    setDraft((previous) => ({ ...previous, ...changes }));
   }
 
   function handleSave(): void {
     setDidAttemptSave(true);
-    if (allInvalidFields.length === 0) saveFlow.continueSave({});
+    // Colour belongs to the task, so both scopes are equal unless something else differs.
+    const isScopeIrrelevant =
+      !block?.overridden && isEqual({ ...draft, color: null }, initialInput);
+    if (allInvalidFields.length === 0)
+      saveFlow.continueSave(isScopeIrrelevant ? { scope: 'occurrence' } : {});
   }
 
   const fieldProps = { input, invalidFields, onChange: updateInput };
@@ -73,8 +81,16 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
       <FormLayout
         footer={
           <>
-            <FieldError message={saveFlow.errorMessage} />
-            <Button label="Save" disabled={invalidFields.length > 0} onPress={handleSave} />
+            <FieldError
+              message={
+                isPast ? getScheduleErrorMessage({ code: 'past_date' }) : saveFlow.errorMessage
+              }
+            />
+            <Button
+              label="Save"
+              disabled={isPast || invalidFields.length > 0}
+              onPress={handleSave}
+            />
           </>
         }
       >

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { formatTime } from '@/lib/date/format';
-import { type BlockInput, getRecurrenceRule } from '@/lib/schedule/blockInput';
+import { formatTime, formatTimeRange } from '@/lib/date/format';
+import { type BlockInput, getRecurrenceRule, getTaskName } from '@/lib/schedule/blockInput';
 import { useSetting } from '@/store/hooks';
 
 import type { SaveFlow } from '../hooks/useSaveFlow';
@@ -44,7 +44,7 @@ export function SaveDialog(props: SaveDialogProps): ReactNode {
       return (
         <Dialog
           title="Runs past midnight"
-          message={`This is saved as two blocks: ${formatTime(props.input.startMin, clockFormat)} to midnight, then midnight to ${formatTime(props.input.endMin, clockFormat)} the next day.`}
+          message={`This is saved as two blocks: ${formatTime(props.input.startMin, clockFormat)} to midnight, then midnight to ${formatTime(props.input.endMin, clockFormat)} the next day. Each has its own check-in, and is edited or deleted on its own.`}
           actions={[
             {
               label: 'Save two blocks',
@@ -85,7 +85,7 @@ export function SaveDialog(props: SaveDialogProps): ReactNode {
       return (
         <Dialog
           title="Change a repeating block"
-          message={futureOnlyReason ?? 'Earlier days stay as they were.'}
+          message={`${futureOnlyReason ?? 'Earlier days stay as they were.'} “This and future” makes later days ${getTaskName(props.input)}, ${formatTimeRange(props.input, clockFormat)}.`}
           actions={futureOnlyReason ? actions.slice(1) : actions}
           onDismiss={dismissPrompt}
         />

@@ -24,10 +24,18 @@ interface TimeRowProps extends ListRowProps {
   valueLabel: string;
   value: number;
   limits: typeof START_LIMITS;
+  firstListedMin: number;
   onChange: (minute: number) => void;
 }
 
-function TimeRow({ valueLabel, value, limits, onChange, ...rowProps }: TimeRowProps): ReactNode {
+function TimeRow({
+  valueLabel,
+  value,
+  limits,
+  firstListedMin,
+  onChange,
+  ...rowProps
+}: TimeRowProps): ReactNode {
   const valueText = formatTime(value, useSetting('clockFormat'));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -44,6 +52,7 @@ function TimeRow({ valueLabel, value, limits, onChange, ...rowProps }: TimeRowPr
       {isSheetOpen && (
         <TimeSheet
           title={valueLabel}
+          firstListedMin={firstListedMin}
           value={value}
           limits={limits}
           onChange={onChange}
@@ -86,6 +95,7 @@ export function TimeFields({
           valueLabel="Start time"
           value={input.startMin}
           limits={START_LIMITS}
+          firstListedMin={0}
           onChange={changeStart}
         />
         <TimeRow
@@ -95,6 +105,7 @@ export function TimeFields({
           valueLabel="End time"
           value={input.endMin}
           limits={END_LIMITS}
+          firstListedMin={input.startMin}
           onChange={(endMin) => onChange({ endMin })}
         />
       </ListSection>
@@ -106,7 +117,7 @@ export function TimeFields({
       )}
       {hasPassed && (
         <FieldHint
-          text={`This time has already passed today${willBeMissed ? ', so the block will show as missed' : ''}.`}
+          text={`This time has already passed${willBeMissed ? ', so the block will show as missed' : ''}.`}
         />
       )}
     </>

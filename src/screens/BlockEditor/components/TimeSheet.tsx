@@ -18,18 +18,30 @@ const ROW_COUNT_ABOVE_SELECTION = 2.5;
 interface TimeSheetProps extends SheetProps {
   value: number;
   limits: { min: number; max: number };
+  /** The list starts at this minute's hour and wraps round at midnight. */
+  firstListedMin: number;
   onChange: (minute: number) => void;
 }
 
 /** Lists every slot within `limits`, one hour to a row, and opens at `value`. */
-export function TimeSheet({ title, value, limits, onChange, onClose }: TimeSheetProps): ReactNode {
+export function TimeSheet({
+  title,
+  value,
+  limits,
+  firstListedMin,
+  onChange,
+  onClose,
+}: TimeSheetProps): ReactNode {
   const styles = useStyles();
   const clockFormat = useSetting('clockFormat');
   const scrollRef = useRef<ScrollView>(null);
-  const rows = chunk(range(0, limits.max + 1, SLOT_MINUTES), MINUTES_PER_HOUR / SLOT_MINUTES);
+  const hourRows = chunk(range(0, limits.max + 1, SLOT_MINUTES), MINUTES_PER_HOUR / SLOT_MINUTES);
+  const firstHour = Math.floor(firstListedMin / MINUTES_PER_HOUR);
+  const rows = [...hourRows.slice(firstHour), ...hourRows.slice(0, firstHour)];
 
   function scrollToSelection(): void {
-    const rowIndex = Math.floor(value / MINUTES_PER_HOUR) - ROW_COUNT_ABOVE_SELECTION;
+    const rowIndex =
+      rows.findIndex((minutes) => minutes.includes(value)) - ROW_COUNT_ABOVE_SELECTION;
     scrollRef.current?.scrollTo({ y: Math.max(0, rowIndex * ROW_HEIGHT), animated: false });
   }
 

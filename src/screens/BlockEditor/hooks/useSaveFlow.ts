@@ -1,6 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
-import { useChallengesToast } from '@/components/useChallengesToast';
 import { useSubmitOnce } from '@/components/useSubmitOnce';
 import { getErrorDetail } from '@/lib/errors/AppError';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
@@ -8,8 +8,8 @@ import type { BlockInput } from '@/lib/schedule/blockInput';
 import { isOvernight } from '@/lib/schedule/overnight';
 import type { EditScope, ScheduledBlock } from '@/lib/schedule/types';
 import { useSaveBlockMutation } from '@/store/endpoints/schedule';
-import { useAppDispatch } from '@/store/hooks';
-import { revealMinute } from '@/store/slices/timetable';
+
+import { useSaveConfirmation } from './useSaveConfirmation';
 
 /** The answers to the prompts so far. */
 interface SaveOptions {
@@ -36,9 +36,8 @@ export function useSaveFlow(
   block: ScheduledBlock | undefined,
   onSaved: () => void,
 ): SaveFlow {
-  const dispatch = useAppDispatch();
   const [saveBlock] = useSaveBlockMutation();
-  const showChallengesToast = useChallengesToast();
+  const confirmSave = useSaveConfirmation();
   const [prompt, setPrompt] = useState<SavePrompt | null>(null);
   const [refusal, setRefusal] = useState<{ input: BlockInput; message: string }>();
 
@@ -50,8 +49,7 @@ export function useSaveFlow(
       ...flags,
     });
     if (result.data) {
-      if (result.data.didCompleteChallenges) showChallengesToast('Block saved.');
-      dispatch(revealMinute(input.startMin));
+      confirmSave(input, result.data);
       onSaved();
       return true;
     }
@@ -78,7 +76,7 @@ export function useSaveFlow(
 
   return {
     prompt,
-    errorMessage: refusal?.input === input ? refusal.message : undefined,
+    errorMessage: refusal && isEqual(refusal.input, input) ? refusal.message : undefined,
     continueSave,
     dismissPrompt: () => setPrompt(null),
   };

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,7 @@ import { Text } from '@/components/Text';
 import type { CheckInWithTask } from '@/lib/checkIns/types';
 import { formatDate, formatDuration, formatTime, formatTimeRange } from '@/lib/date/format';
 import { getMinuteOfDay } from '@/lib/date/localTime';
+import { useGetScheduledBlockQuery } from '@/store/endpoints/schedule';
 import { useAppDispatch, useSetting, useToday } from '@/store/hooks';
 import { setSelectedDate } from '@/store/slices/timetable';
 import { GUTTER, RADIUS } from '@/theme';
@@ -26,6 +28,7 @@ export function CheckInRecord({ checkIn }: { checkIn: CheckInWithTask }): ReactN
   const dispatch = useAppDispatch();
   const today = useToday();
   const clockFormat = useSetting('clockFormat');
+  const { data: block } = useGetScheduledBlockQuery(checkIn.occurrenceId);
   const paddingBottom = useBottomInset();
   const [aspectRatio, setAspectRatio] = useState(photoPath ? 1 : TEXT_ONLY_ASPECT_RATIO);
   const blockTimes = formatTimeRange({ startMin, endMin: startMin + minutes }, clockFormat);
@@ -69,6 +72,15 @@ export function CheckInRecord({ checkIn }: { checkIn: CheckInWithTask }): ReactN
         </ListRow>
         <ListRow icon={CircleCheck} label={`Checked in at ${checkInTime}`} />
         <ButtonRow icon={CalendarDays} label="See this day" onPress={openTimetable} />
+        {block && date >= today && (
+          <ButtonRow
+            icon={Pencil}
+            label="Edit block"
+            onPress={() =>
+              router.replace({ pathname: '/block-editor', params: { occurrenceId: block.id } })
+            }
+          />
+        )}
       </ListSection>
     </ScrollView>
   );

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { GoalStatusText } from '@/components/GoalStatusText';
 import { Text } from '@/components/Text';
@@ -10,6 +12,7 @@ import { formatDuration } from '@/lib/date/format';
 import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { getGoalStatus } from '@/lib/goals/status';
 import type { GoalDetail } from '@/lib/goals/types';
+import { canCheckIn } from '@/lib/schedule/status';
 import { useNow, useSetting } from '@/store/hooks';
 import type { ColorToken } from '@/theme/palettes';
 
@@ -54,7 +57,11 @@ function Figure({ label, value, color }: FigureProps): ReactNode {
 }
 
 export function SummaryCard({ goal }: { goal: GoalDetail }): ReactNode {
-  const status = getGoalStatus(goal, useNow(), useSetting('clockFormat'));
+  const now = useNow();
+  const status = getGoalStatus(goal, now, useSetting('clockFormat'));
+  const openOccurrence = [goal.lastMissedOccurrence, goal.nextOccurrence].find(
+    (occurrence) => occurrence && canCheckIn(occurrence, now),
+  );
 
   return (
     <Card style={styles.card}>
@@ -66,13 +73,29 @@ export function SummaryCard({ goal }: { goal: GoalDetail }): ReactNode {
       </View>
       <HistoryChain goal={goal} />
       <Divider bold />
-      <GoalStatusText status={status} />
+      <View style={styles.statusRow}>
+        <GoalStatusText status={status} />
+        {openOccurrence && (
+          <Button
+            isCompact
+            label="Check in"
+            onPress={() => router.navigate(`/check-in/${openOccurrence.id}`)}
+          />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 12, paddingBottom: 12 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { flexGrow: 1 },
   halfWidthFigure: { flexBasis: '40%' },

@@ -6,8 +6,8 @@ import { Text } from '@/components/Text';
 
 /** Scales with the system font size, so that the cards stack when their text is large. */
 const MIN_CARD_WIDTH = 130;
-/** The longest value that fits the narrowest card in the large variant. */
-const MAX_LARGE_VALUE_LENGTH = 6;
+/** The window width that each character of a value needs in the large variant. */
+const WINDOW_WIDTH_PER_CHARACTER = 58;
 
 interface FigureCardProps {
   label: string;
@@ -16,7 +16,8 @@ interface FigureCardProps {
 }
 
 export function FigureCard({ label, value, caption }: FigureCardProps): ReactNode {
-  const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = MIN_CARD_WIDTH * fontScale;
 
   return (
     <Card
@@ -29,7 +30,7 @@ export function FigureCard({ label, value, caption }: FigureCardProps): ReactNod
         {label}
       </Text>
       <Text
-        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'figure' : 'figureLarge'}
+        variant={value.length * WINDOW_WIDTH_PER_CHARACTER > width ? 'figure' : 'figureLarge'}
         color="primary"
         numberOfLines={1}
         adjustsFontSizeToFit

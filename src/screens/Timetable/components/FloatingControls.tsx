@@ -17,6 +17,7 @@ import { createStyleHook, RADIUS } from '@/theme';
 import { openNewBlock } from '../navigation';
 import type { TimetableDay } from '../types';
 import { BlockActionBar } from './BlockActionBar';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Above the tab bar: the selected block's actions, or else the Today and add buttons. */
 export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {
@@ -64,6 +65,7 @@ export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {
           <Icon icon={Plus} color="onPrimary" size={26} />
         </Touchable>
       )}
+      <DoubleTapGuard key={String(selectedBlock === undefined)} />
     </View>
   );
 }

@@ -11,7 +11,11 @@ import { Text } from '@/components/Text';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import type { ColorToken } from '@/theme/palettes';
 
-import { BLOCK_MAX_FONT_SCALE, CHECK_IN_BADGE_WIDTH } from '../../geometry';
+import {
+  BLOCK_CONTENT_MAX_HEIGHT,
+  BLOCK_MAX_FONT_SCALE,
+  CHECK_IN_BADGE_WIDTH,
+} from '../../geometry';
 import { DETAIL_LINE_HEIGHT, RunningDetails, StatusDetails } from './BlockDetails';
 
 const LINE_HEIGHT = 20;
@@ -33,7 +37,8 @@ function getTextColor({ kind, status }: ScheduledBlock): ColorToken {
 export function BlockText({ block, height, hasBadge, isRunningTask }: BlockTextProps): ReactNode {
   const maxFontScale = Math.min(BLOCK_MAX_FONT_SCALE, height / LINE_HEIGHT);
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
-  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
+  const contentHeight = Math.min(height, BLOCK_CONTENT_MAX_HEIGHT);
+  const lineCount = Math.floor((contentHeight - 2 * VERTICAL_PADDING) / (LINE_HEIGHT * fontScale));
   const detailProps = { block, color: getTextColor(block), maxFontScale };
   const runningDetails = isRunningTask && <RunningDetails {...detailProps} />;
 
@@ -59,7 +64,9 @@ export function BlockText({ block, height, hasBadge, isRunningTask }: BlockTextP
     return (
       <View style={[styles.singleLine, hasBadge && styles.besideBadge]}>
         {name}
-        <View style={[getDetailRowStyle(1), styles.inlineDetails]}>
+        <View
+          style={[getDetailRowStyle(1), styles.inlineDetails, !hasBadge && styles.reservedWidth]}
+        >
           <View style={{ height: DETAIL_LINE_HEIGHT * fontScale }} />
           <StatusDetails {...detailProps}>{runningDetails}</StatusDetails>
         </View>
@@ -94,12 +101,12 @@ const styles = StyleSheet.create({
   multiline: {
     flex: 1,
     justifyContent: 'space-between',
-    maxHeight: 130,
     paddingHorizontal: 12,
     paddingVertical: VERTICAL_PADDING,
   },
   besideBadge: { marginRight: CHECK_IN_BADGE_WIDTH },
   name: { flexShrink: 1 },
   detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, overflow: 'hidden' },
-  inlineDetails: { flex: 1, justifyContent: 'flex-end', minWidth: 78 },
+  inlineDetails: { flex: 1, justifyContent: 'flex-end' },
+  reservedWidth: { minWidth: 78 },
 });

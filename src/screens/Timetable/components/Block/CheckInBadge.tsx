@@ -11,7 +11,7 @@ import { CHECK_IN_BADGE_WIDTH } from '../../geometry';
 import { openCheckIn } from '../../navigation';
 
 const MAX_HEIGHT = 34;
-const MAX_TOP_MARGIN = 10;
+const MAX_MARGIN = 10;
 
 export function CheckInBadge({
   block,
@@ -25,14 +25,14 @@ export function CheckInBadge({
     block.status === 'open' ? [onTaskColor, block.color] : [block.color, onTaskColor];
   const innerHeight = blockHeight - 2;
   const height = Math.min(MAX_HEIGHT, innerHeight);
-  const top = Math.min(MAX_TOP_MARGIN, (innerHeight - height) / 2);
+  const margin = Math.min(MAX_MARGIN, (innerHeight - height) / 2);
 
   return (
     <Touchable
       aria-label={`Check in to ${block.taskName}`}
       hitSlop={(MIN_TOUCH_SIZE - height) / 2}
       onPress={() => openCheckIn(block.id)}
-      style={[styles.badge, { top, right: top, height, backgroundColor }]}
+      style={[styles.badge, { margin, height, backgroundColor }]}
     >
       <Camera aria-hidden color={color} size={15} />
       <Text variant="captionStrong" maxFontSizeMultiplier={1.1} style={{ color }}>
@@ -44,7 +44,6 @@ export function CheckInBadge({
 
 const styles = StyleSheet.create({
   badge: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

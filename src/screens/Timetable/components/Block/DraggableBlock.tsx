@@ -1,20 +1,21 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type NativeGesture,
-  type PanGesture,
-} from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { GestureDetector, type NativeGesture, type PanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { TimeRange } from '@/lib/date/localTime';
+import { SLOT_MINUTES } from '@/lib/schedule/blockInput';
 import type { DragMode } from '@/lib/schedule/dragRange';
+import { canCheckIn } from '@/lib/schedule/status';
+import { useNow } from '@/store/hooks';
 import { createStyleHook, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
 
-import { BLOCK_COLUMN, DRAG_THRESHOLD, getBlockFrame } from '../../geometry';
+import { CHECK_IN_BADGE_WIDTH, getBlockFrame } from '../../geometry';
 import type { BlockDrag } from '../../hooks/useBlockDrag';
+import { openBlockEditor } from '../../navigation';
 import { BlockContent, type BlockProps } from '.';
+import { createSelectionPan, useSelectionStyles } from './selection';
 
 const HANDLE_SIZE = 14;
 /** Most of a handle's target lies outside the block, so a 15-minute block can still be moved. */
@@ -27,13 +28,13 @@ interface DraggableBlockProps extends BlockProps {
 }
 
 /** The selected block: its body moves it and its two handles resize it. */
-export function DraggableBlock({
-  block,
-  moveBlock,
-  drag,
-  scrollGesture,
-}: DraggableBlockProps): ReactNode {
+export function DraggableBlock({ drag, scrollGesture, ...props }: DraggableBlockProps): ReactNode {
+  const { block, moveBlock } = props;
   const styles = useStyles();
+  const selectionStyles = useSelectionStyles();
+  const wouldCoverBadge =
+    canCheckIn(block, useNow()) && block.endMin - block.startMin === SLOT_MINUTES;
+  const wasLongPressed = useSharedValue(false);
   const { range } = drag;
   const { id, startMin, endMin, color: borderColor } = block;
 
@@ -54,21 +55,31 @@ export function DraggableBlock({
   }
 
   function createPan(mode: DragMode): PanGesture {
-    const pan = Gesture.Pan().minDistance(DRAG_THRESHOLD).blocksExternalGesture(scrollGesture);
+    const pan = createSelectionPan(scrollGesture);
     return drag.attachToPan(pan, { mode, block: { id, startMin, endMin }, onDrop: handleDrop });
   }
 
+  // A long press can still become a drag, so it opens the editor only on release.
+  const movePan = createPan('move').onFinalize((_, didDrag) => {
+    'worklet';
+    if (wasLongPressed.get() && !didDrag) scheduleOnRN(openBlockEditor, id);
+    wasLongPressed.set(false);
+  });
+
   return (
-    <Animated.View style={[styles.frame, frameStyle]}>
-      <GestureDetector gesture={createPan('move')}>
+    <Animated.View style={[selectionStyles.frame, frameStyle]}>
+      <GestureDetector gesture={movePan}>
         <View collapsable={false} style={styles.body}>
-          <BlockContent block={block} moveBlock={moveBlock} />
+          <BlockContent {...props} onLongPress={() => wasLongPressed.set(true)} />
         </View>
       </GestureDetector>
-      <View style={[styles.border, { borderColor }]} />
+      <View style={[selectionStyles.border, { borderColor }]} />
       {(['resizeStart', 'resizeEnd'] as const).map((mode) => (
         <GestureDetector key={mode} gesture={createPan(mode)}>
-          <View collapsable={false} style={[styles.handleTarget, styles[mode]]}>
+          <View
+            collapsable={false}
+            style={[styles.handleTarget, styles[mode], wouldCoverBadge && styles.besideBadge]}
+          >
             <View style={[styles.handle, { borderColor }]} />
           </View>
         </GestureDetector>
@@ -77,22 +88,8 @@ export function DraggableBlock({
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
-  frame: {
-    ...BLOCK_COLUMN,
-    zIndex: 1,
-    borderRadius: RADIUS.block,
-    backgroundColor: colors.background,
-    boxShadow: shadows.floating,
-  },
+const useStyles = createStyleHook(({ colors }) => ({
   body: { flex: 1 },
-  border: {
-    position: 'absolute',
-    inset: 0,
-    borderWidth: 2,
-    borderRadius: RADIUS.block,
-    pointerEvents: 'none',
-  },
   handleTarget: {
     position: 'absolute',
     alignItems: 'center',
@@ -105,6 +102,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     left: 24,
     paddingTop: MIN_TOUCH_SIZE - HANDLE_OVERHANG - HANDLE_SIZE / 2,
   },
+  besideBadge: { marginRight: CHECK_IN_BADGE_WIDTH },
   handle: {
     width: HANDLE_SIZE,
     height: HANDLE_SIZE,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { CheckInPhoto } from '@/components/CheckInPhoto';
 import { Touchable } from '@/components/Touchable';
@@ -9,12 +10,13 @@ import { useNow } from '@/store/hooks';
 import { applyOpacity, RADIUS, useTheme } from '@/theme';
 import type { Palette } from '@/theme/palettes';
 
-import { BLOCK_COLUMN, getBlockFrame } from '../../geometry';
+import { BLOCK_COLUMN, BLOCK_CONTENT_MAX_HEIGHT, getBlockFrame } from '../../geometry';
 import { useBlockInteractions } from '../../hooks/useBlockInteractions';
 import type { MoveBlock } from '../../hooks/useMoveBlock';
 import { BlockText } from './BlockText';
 import { CheckInBadge } from './CheckInBadge';
 import { ElapsedTimeFill } from './ElapsedTimeFill';
+import { StickyView } from './StickyView';
 
 const MAX_THUMBNAIL_SIZE = 48;
 const MIN_THUMBNAIL_SIZE = 24;
@@ -23,6 +25,9 @@ const THUMBNAIL_MARGIN = 7;
 export interface BlockProps {
   block: ScheduledBlock;
   moveBlock: MoveBlock;
+  scrollOffset: SharedValue<number>;
+  /** Replaces the default, which opens the editor. */
+  onLongPress?: () => void;
 }
 
 function getSurfaceStyle({ kind, status, color }: ScheduledBlock, colors: Palette): ViewStyle {
@@ -34,35 +39,47 @@ function getSurfaceStyle({ kind, status, color }: ScheduledBlock, colors: Palett
 }
 
 /** A block's surface, text and controls. It fills its parent. */
-export function BlockContent({ block, moveBlock }: BlockProps): ReactNode {
+export function BlockContent({
+  block,
+  moveBlock,
+  scrollOffset,
+  ...pressOverrides
+}: BlockProps): ReactNode {
   const { colors } = useTheme();
   const interactionProps = useBlockInteractions(block, moveBlock);
   const now = useNow();
   const hasBadge = canCheckIn(block, now);
   const isRunningTask = block.kind === 'task' && isRunning(block, now);
-  const { height } = getBlockFrame(block);
+  const blockFrame = getBlockFrame(block);
+  const { height } = blockFrame;
   const thumbnailSize = Math.min(MAX_THUMBNAIL_SIZE, height - 2 * THUMBNAIL_MARGIN - 2);
 
   return (
     <View style={[styles.surface, getSurfaceStyle(block, colors)]}>
       {isRunningTask && <ElapsedTimeFill startMin={block.startMin} />}
-      <Touchable {...interactionProps} style={styles.target}>
-        <BlockText
-          block={block}
-          height={height}
-          hasBadge={hasBadge}
-          isRunningTask={isRunningTask}
-        />
-        {block.photoPath !== null && thumbnailSize >= MIN_THUMBNAIL_SIZE && (
-          <CheckInPhoto
-            photoPath={block.photoPath}
-            size="thumbnail"
-            color={block.color}
-            style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}
+      <Touchable {...interactionProps} {...pressOverrides} style={styles.target}>
+        <StickyView blockFrame={blockFrame} scrollOffset={scrollOffset} style={styles.content}>
+          <BlockText
+            block={block}
+            height={height}
+            hasBadge={hasBadge}
+            isRunningTask={isRunningTask}
           />
-        )}
+          {block.photoPath !== null && thumbnailSize >= MIN_THUMBNAIL_SIZE && (
+            <CheckInPhoto
+              photoPath={block.photoPath}
+              size="thumbnail"
+              color={block.color}
+              style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]}
+            />
+          )}
+        </StickyView>
       </Touchable>
-      {hasBadge && <CheckInBadge block={block} blockHeight={height} />}
+      {hasBadge && (
+        <StickyView blockFrame={blockFrame} scrollOffset={scrollOffset} style={styles.badge}>
+          <CheckInBadge block={block} blockHeight={height} />
+        </StickyView>
+      )}
     </View>
   );
 }
@@ -79,6 +96,8 @@ export function StaticBlock(props: BlockProps): ReactNode {
 const styles = StyleSheet.create({
   frame: { ...BLOCK_COLUMN, borderRadius: RADIUS.block },
   surface: { flex: 1, borderWidth: 1, borderRadius: RADIUS.block },
-  target: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  target: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, flexDirection: 'row', maxHeight: BLOCK_CONTENT_MAX_HEIGHT },
+  badge: { position: 'absolute', top: 0, right: 0 },
   thumbnail: { margin: THUMBNAIL_MARGIN, marginLeft: 0, borderRadius: 9 },
 });

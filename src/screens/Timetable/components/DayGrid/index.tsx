@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useTabBarInset } from '@/components/TabBar';
+import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useAppSelector } from '@/store/hooks';
 
 import { FLOATING_CONTROLS_HEIGHT, GRID_TOP_PADDING } from '../../geometry';
@@ -14,6 +15,7 @@ import { useMoveBlock } from '../../hooks/useMoveBlock';
 import type { TimetableDay } from '../../types';
 import { StaticBlock } from '../Block';
 import { DraggableBlock } from '../Block/DraggableBlock';
+import { PastBlock } from '../Block/PastBlock';
 import { DragFeedback } from './DragFeedback';
 import { DragOutline } from './DragOutline';
 import { EmptyDayCard } from './EmptyDayCard';
@@ -29,6 +31,15 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
   const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
   const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
 
+  function renderBlock(block: ScheduledBlock): ReactNode {
+    const props = { block, moveBlock, scrollOffset };
+    if (block.id !== selectedId || block.status === 'done') {
+      return <StaticBlock key={block.id} {...props} />;
+    }
+    if (day.isPast) return <PastBlock key={block.id} {...props} scrollGesture={scrollGesture} />;
+    return <DraggableBlock key={block.id} {...props} scrollGesture={scrollGesture} drag={drag} />;
+  }
+
   return (
     <View style={styles.viewport} onLayout={handleLayout}>
       <GestureDetector gesture={scrollGesture} touchAction="pan-y">
@@ -43,23 +54,11 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
           <View>
             <GestureDetector gesture={createGesture} touchAction="pan-y">
               <View collapsable={false}>
-                <HourLines />
+                <HourLines isToday={day.isToday} />
               </View>
             </GestureDetector>
             {day.isToday && <NowLine />}
-            {day.blocks.map((block) =>
-              block.id === selectedId && !day.isPast && block.status !== 'done' ? (
-                <DraggableBlock
-                  key={block.id}
-                  block={block}
-                  drag={drag}
-                  scrollGesture={scrollGesture}
-                  moveBlock={moveBlock}
-                />
-              ) : (
-                <StaticBlock key={block.id} block={block} moveBlock={moveBlock} />
-              ),
-            )}
+            {day.blocks.map(renderBlock)}
             <DragOutline drag={drag} blocks={day.blocks} />
           </View>
         </Animated.ScrollView>

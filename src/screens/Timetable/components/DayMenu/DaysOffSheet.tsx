@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DateRangeSheet } from '@/components/DateRangeSheet';
 import { useSubmitOnce } from '@/components/useSubmitOnce';
 import { useUndoToast } from '@/components/useUndoToast';
-import { countDays, type DateRange } from '@/lib/date/localDate';
+import { countDays, type DateRange, toSingleDateRange } from '@/lib/date/localDate';
 import { formatCount } from '@/lib/text';
 import { useCancelDateRangeMutation } from '@/store/endpoints/replanning';
 import { useToday } from '@/store/hooks';
@@ -12,6 +12,7 @@ import type { DaySheetProps } from '../../types';
 
 export function DaysOffSheet({ day, onClose }: DaySheetProps): ReactNode {
   const today = useToday();
+  const initialDate = day.isPast ? today : day.date;
   const [cancelDateRange] = useCancelDateRangeMutation();
   const reportChange = useUndoToast();
 
@@ -27,8 +28,9 @@ export function DaysOffSheet({ day, onClose }: DaySheetProps): ReactNode {
   return (
     <DateRangeSheet
       title="Days off"
-      description="Their blocks are put away until you restore them, and your streaks hold."
-      initialDate={day.isPast ? today : day.date}
+      description="Tap the first day, then the last. Streaks hold, and the days can be restored."
+      initialDate={initialDate}
+      initialRange={toSingleDateRange(initialDate)}
       minDate={today}
       confirmLabel="Take days off"
       onConfirm={submitRange}

@@ -76,6 +76,17 @@ test('a day of 96 blocks', async ({ page }) => {
   await captureState(page, 'timetable-late-check-in');
 });
 
+test('a long block', async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T15:10' });
+  await createBlock(page, { taskName: LONG_NAME, endMin: 1020 });
+  await captureState(page, 'timetable-long-block');
+
+  await setClockTime(page, '2027-02-02T08:00');
+  await getButton(page, 'Previous day').tap();
+  await getBlock(page, LONG_NAME).tap();
+  await captureState(page, 'timetable-past-selected');
+});
+
 test('day menu', async ({ page }) => {
   await openApp(page, WEDNESDAY_MORNING);
   await createBlock(page, {

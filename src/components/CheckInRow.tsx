@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { RADIUS } from '@/theme';
 
 import { Card } from './Card';
 import { CheckInPhoto } from './CheckInPhoto';
+import { openCheckInDetail } from './navigation';
 import { TaskDot } from './TaskDot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function CheckInRow({ checkIn, showsTaskName = false }: CheckInRowProps):
   return (
     <Touchable
       aria-label={[...(showsTaskName ? [taskName] : []), ...details, reflection].join(', ')}
-      onPress={() => router.navigate(`/check-in-detail/${encodeURIComponent(id)}`)}
+      onPress={() => openCheckInDetail(id)}
     >
       <Card style={styles.card}>
         <CheckInPhoto photoPath={photoPath} size="thumbnail" color={color} style={styles.photo} />

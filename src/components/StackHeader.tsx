@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { HeaderRow } from './HeaderRow';
 import { IconButton } from './IconButton';
-import { navigateBack } from './navigateBack';
+import { navigateBack } from './navigation';
 import { Text } from './Text';
 
 const EXIT_BUTTONS = {

@@ -72,6 +72,11 @@ export function formatTimeRange(range: TimeRange, clockFormat: ClockFormat): str
   return `${formatTime(range.startMin, clockFormat)}–${formatTime(range.endMin, clockFormat)}`;
 }
 
+/** Returns "09:00 to 10:00", for an accessible name. */
+export function formatSpokenTimeRange(range: TimeRange, clockFormat: ClockFormat): string {
+  return formatTimeRange(range, clockFormat).replace('–', ' to ');
+}
+
 /** Returns "45 min", "1 h" or "1 h 30 min". */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);

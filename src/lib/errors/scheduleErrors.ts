@@ -47,7 +47,7 @@ export function getScheduleErrorMessage(detail: ScheduleErrorDetail): string {
     case 'no_free_slot':
       return 'There is no gap that long later in the day. Try Copy day, or shorten the block.';
     case 'shift_passes_midnight':
-      return `“${detail.taskName}” would run past midnight. Shorten it, or choose a smaller delay.`;
+      return `“${detail.taskName}” would run past midnight. Shorten or move it first.`;
     case 'shift_overlaps_done':
       return `“${detail.taskName}” would run into “${detail.doneTaskName}”, which is done. Move it first.`;
     case 'undo_expired':

@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';

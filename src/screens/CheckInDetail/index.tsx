@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';

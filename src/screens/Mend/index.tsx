@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen, useBottomInset } from '@/components/Screen';
 import { useGetTaskStreakQuery } from '@/store/endpoints/streaks';

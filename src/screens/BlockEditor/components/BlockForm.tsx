@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { FormLayout } from '@/components/FormLayout';
 import { ListSection } from '@/components/ListSection';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
 import { SwitchRow } from '@/components/SwitchRow';

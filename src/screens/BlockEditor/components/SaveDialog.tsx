@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { formatTime, formatTimeRange } from '@/lib/date/format';
+import { formatSpokenTimeRange, formatTime } from '@/lib/date/format';
 import { type BlockInput, getRecurrenceRule, getTaskName } from '@/lib/schedule/blockInput';
 import { useSetting } from '@/store/hooks';
 
@@ -85,7 +85,7 @@ export function SaveDialog(props: SaveDialogProps): ReactNode {
       return (
         <Dialog
           title="Change a repeating block"
-          message={`${futureOnlyReason ?? 'Earlier days stay as they were.'} “This and future” makes later days ${getTaskName(props.input)}, ${formatTimeRange(props.input, clockFormat)}.`}
+          message={`${futureOnlyReason ?? 'Earlier days stay as they were.'} “This and future” sets later days to ${getTaskName(props.input)}, ${formatSpokenTimeRange(props.input, clockFormat)}.`}
           actions={futureOnlyReason ? actions.slice(1) : actions}
           onDismiss={dismissPrompt}
         />

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { useBottomInset } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';

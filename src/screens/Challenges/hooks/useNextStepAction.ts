@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ButtonProps } from '@/components/Button';
+import { openCheckIn } from '@/components/navigation';
 import type { NextStep } from '@/lib/challenges/nextStep';
 import { addDays, type LocalDate } from '@/lib/date/localDate';
 import { useAppDispatch } from '@/store/hooks';
@@ -20,7 +21,7 @@ export function useNextStepAction(step: NextStep, date: LocalDate): ButtonProps 
       return {
         label: 'Check in',
         variant: 'primary',
-        onPress: () => router.navigate(`/check-in/${step.block.id}`),
+        onPress: () => openCheckIn(step.block.id),
       };
     case 'add_block':
       return {

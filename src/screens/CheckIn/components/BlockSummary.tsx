@@ -7,13 +7,12 @@ import { Icon } from '@/components/Icon';
 import { TaskDot } from '@/components/TaskDot';
 import { Text } from '@/components/Text';
 import { formatRelativeDate, formatTimeRange } from '@/lib/date/format';
+import { formatCheckInDeadline } from '@/lib/schedule/formatCheckInDeadline';
 import { getCheckInWindowState } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useGetStreakLengthQuery } from '@/store/endpoints/streaks';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 import { RADIUS } from '@/theme';
-
-import { formatDeadline } from '../formatDeadline';
 
 function StreakPill({ taskId }: { taskId: string }): ReactNode {
   const { data: streakLength } = useGetStreakLengthQuery({ taskId, date: useToday() });
@@ -43,7 +42,7 @@ export function BlockSummary({ block }: { block: ScheduledBlock }): ReactNode {
             {`${datePrefix}${formatTimeRange(block, clockFormat)} ·`}
           </Text>
           <Text variant="caption" color={isClosed ? 'error' : 'onSurfaceVariant'}>
-            {`${isClosed ? 'closed at' : 'open until'} ${formatDeadline(block, clockFormat)}`}
+            {`${isClosed ? 'closed at' : 'open until'} ${formatCheckInDeadline(block, clockFormat)}`}
           </Text>
         </View>
       </View>

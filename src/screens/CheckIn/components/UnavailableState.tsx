@@ -8,15 +8,14 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { formatDate, formatTime } from '@/lib/date/format';
+import { formatCheckInDeadline } from '@/lib/schedule/formatCheckInDeadline';
 import { hasStarted } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 
-import { formatDeadline } from '../formatDeadline';
-
 const TIMETABLE_ACTION = { label: 'See timetable', onPress: () => router.dismissTo('/') };
 
-function openCheckInDetail(checkInId: string): void {
+function replaceWithCheckInDetail(checkInId: string): void {
   router.replace({ pathname: '/check-in-detail/[checkInId]', params: { checkInId } });
 }
 
@@ -56,7 +55,7 @@ export function UnavailableState({ block }: { block: ScheduledBlock | null }): R
         icon={CircleCheck}
         title="Already checked in"
         message={`“${taskName}” is done${dateSuffix}.`}
-        action={{ label: 'See check-in', onPress: () => openCheckInDetail(checkInId) }}
+        action={{ label: 'See check-in', onPress: () => replaceWithCheckInDetail(checkInId) }}
       />
     );
   }
@@ -74,7 +73,7 @@ export function UnavailableState({ block }: { block: ScheduledBlock | null }): R
     <EmptyState
       icon={Clock}
       title="Check-in has closed"
-      message={`“${taskName}”${dateSuffix} was open until ${formatDeadline(block, clockFormat)}. There is always the next block.`}
+      message={`“${taskName}”${dateSuffix} was open until ${formatCheckInDeadline(block, clockFormat)}. There is always the next block.`}
       action={TIMETABLE_ACTION}
     />
   );

@@ -15,7 +15,7 @@ interface CameraAccess {
   reportMountError: () => void;
 }
 
-function getStatus(
+function getCameraStatus(
   permission: PermissionResponse | null,
   hasMountError: boolean,
 ): CameraAccess['status'] {
@@ -30,7 +30,7 @@ export function useCameraAccess(): CameraAccess {
   const toast = useToast();
   const [permission, requestPermission, readPermission] = useCameraPermissions();
   const [hasMountError, setHasMountError] = useState(false);
-  const status = getStatus(permission, hasMountError);
+  const status = getCameraStatus(permission, hasMountError);
 
   // The permission can change in the system settings while the app is in the background.
   useEffect(() => {

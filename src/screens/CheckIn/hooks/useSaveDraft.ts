@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 
 import type { SaveCheckInResult } from '@/commands/saveCheckIn/insertCheckIn';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { useToast } from '@/components/Toast';
 import { useChallengesToast } from '@/components/useChallengesToast';
 import { useSubmitOnce } from '@/components/useSubmitOnce';

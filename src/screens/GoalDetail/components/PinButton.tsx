@@ -3,7 +3,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { useToast } from '@/components/Toast';
 import { usePinGoal } from '@/components/usePinGoal';
 import { useSubmitOnce } from '@/components/useSubmitOnce';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -6,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { GoalStatusText } from '@/components/GoalStatusText';
+import { openCheckIn } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { useCardContentWidth } from '@/components/useCardContentWidth';
 import { formatDuration } from '@/lib/date/format';
@@ -76,11 +76,7 @@ export function SummaryCard({ goal }: { goal: GoalDetail }): ReactNode {
       <View style={styles.statusRow}>
         <GoalStatusText status={status} />
         {openOccurrence && (
-          <Button
-            isCompact
-            label="Check in"
-            onPress={() => router.navigate(`/check-in/${openOccurrence.id}`)}
-          />
+          <Button isCompact label="Check in" onPress={() => openCheckIn(openOccurrence.id)} />
         )}
       </View>
     </Card>

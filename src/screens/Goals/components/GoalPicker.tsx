@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Pin from 'lucide-react-native/icons/pin';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -10,9 +9,9 @@ import { Divider } from 'react-native-paper';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { QueryFallback } from '@/components/QueryFallback';
+import { SearchField } from '@/components/SearchField';
 import { TaskDot } from '@/components/TaskDot';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { usePinGoal } from '@/components/usePinGoal';
 import { useSubmitOnce } from '@/components/useSubmitOnce';
@@ -62,15 +61,7 @@ export function GoalPicker({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <>
-      <TextField
-        label="Search tasks"
-        placeholder="Search tasks"
-        value={searchText}
-        onChangeText={setSearchText}
-        leading={<Icon icon={Search} color="onSurfaceVariant" size={18} />}
-        autoCorrect={false}
-        returnKeyType="search"
-      />
+      <SearchField label="Search tasks" value={searchText} onChangeText={setSearchText} />
       <FlatList
         data={filterTasksByName(unpinnedTasks, searchText)}
         renderItem={({ item: task }) => (

@@ -4,7 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { formatDuration, formatTime, formatTimeRange } from '@/lib/date/format';
+import {
+  formatDuration,
+  formatSpokenTimeRange,
+  formatTime,
+  formatTimeRange,
+} from '@/lib/date/format';
 import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { useSetting } from '@/store/hooks';
 import { createStyleHook, useTheme } from '@/theme';
@@ -43,7 +48,7 @@ export function HourChart({ minutesByHour }: { minutesByHour: number[] }): React
   const peakHour = minutesByHour.indexOf(peakMinutes);
   const startMin = peakHour * MINUTES_PER_HOUR;
   const endMin = startMin + MINUTES_PER_HOUR;
-  const spokenPeakRange = `${formatTime(startMin, clockFormat)} to ${formatTime(endMin, clockFormat)}`;
+  const spokenPeakRange = formatSpokenTimeRange({ startMin, endMin }, clockFormat);
 
   const emptyBarPaths = minutesByHour.map((minutes, hour) =>
     minutes === 0 ? buildBarPath(hour, EMPTY_BAR_HEIGHT) : '',

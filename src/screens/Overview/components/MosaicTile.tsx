@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { CheckInPhoto } from '@/components/CheckInPhoto';
+import { openCheckInDetail } from '@/components/navigation';
 import { Touchable } from '@/components/Touchable';
 import type { CheckInWithTask } from '@/lib/checkIns/types';
 import { formatDate, formatTime } from '@/lib/date/format';
@@ -42,7 +42,7 @@ export function MosaicTile({ checkIn, index, tileCount }: MosaicTileProps): Reac
   return (
     <Touchable
       aria-label={`Check-in, ${checkIn.taskName}, ${dateText}, ${timeText}`}
-      onPress={() => router.navigate(`/check-in-detail/${encodeURIComponent(checkIn.id)}`)}
+      onPress={() => openCheckInDetail(checkIn.id)}
       style={styles.tile}
     >
       <CheckInPhoto

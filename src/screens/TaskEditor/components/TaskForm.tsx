@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { ColorPicker } from '@/components/ColorPicker';
 import { FormLayout } from '@/components/FormLayout';
 import { ButtonRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
-import { navigateBack } from '@/components/navigateBack';
+import { navigateBack } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useToast } from '@/components/Toast';
@@ -98,7 +98,7 @@ export function TaskForm({ task }: { task: TaskSummary }): ReactNode {
         <ListSection>
           <ButtonRow
             isDestructive
-            icon={Trash}
+            icon={Trash2}
             label="Delete task"
             onPress={() => setIsDeleteDialogOpen(true)}
           />

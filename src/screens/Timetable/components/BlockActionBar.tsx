@@ -9,9 +9,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { openBlockEditor, openCheckIn } from '@/components/navigation';
 import { TaskDot } from '@/components/TaskDot';
 import { Text } from '@/components/Text';
 import { useBlockDeletion } from '@/components/useBlockDeletion';
+import { useSubmitOnce } from '@/components/useSubmitOnce';
 import { useUndoToast } from '@/components/useUndoToast';
 import { canCheckIn, isRunning } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
@@ -21,7 +23,6 @@ import { revealMinute, setSelectedOccurrenceId } from '@/store/slices/timetable'
 import { createStyleHook, RADIUS } from '@/theme';
 
 import { BLOCK_MAX_FONT_SCALE } from '../geometry';
-import { openBlockEditor, openCheckIn } from '../navigation';
 import { RunningDetails, StatusDetails } from './Block/BlockDetails';
 
 /** The selected block's details and full-size actions. On an earlier date it offers no edit. */
@@ -37,7 +38,7 @@ export function BlockActionBar({
   const now = useNow();
   const reportChange = useUndoToast();
   const [duplicateOccurrence] = useDuplicateOccurrenceMutation();
-  const hasCheckIn = canCheckIn(block, now);
+  const isCheckInOpen = canCheckIn(block, now);
   const detailProps = {
     block,
     color: 'onSurfaceVariant',
@@ -50,14 +51,15 @@ export function BlockActionBar({
   }
   const { requestDeletion, scopeDialog } = useBlockDeletion(block, clearSelection);
 
-  async function duplicateBlock(): Promise<void> {
+  const duplicateBlock = useSubmitOnce(async () => {
     const change = await reportChange(
       duplicateOccurrence(block.id),
       () => `Added “${block.taskName}” in the next free slot.`,
     );
     const copy = change?.after.occurrences?.[0];
     if (copy) dispatch(revealMinute(copy.startMin));
-  }
+    return copy !== undefined;
+  });
 
   return (
     <Card role="toolbar" aria-label="Selected block" style={styles.bar}>
@@ -74,9 +76,9 @@ export function BlockActionBar({
         </View>
         <IconButton variant="plain" icon={X} label="Deselect" onPress={clearSelection} />
       </View>
-      {(hasCheckIn || !isPast) && (
+      {(isCheckInOpen || !isPast) && (
         <View style={styles.actions}>
-          {hasCheckIn && (
+          {isCheckInOpen && (
             <Button
               isCompact
               icon={Camera}
@@ -87,12 +89,12 @@ export function BlockActionBar({
           )}
           {!isPast && (
             <>
-              {hasCheckIn ? (
+              {isCheckInOpen ? (
                 <IconButton variant="tonal" {...editProps} />
               ) : (
                 <Button isCompact variant="secondary" {...editProps} style={styles.mainAction} />
               )}
-              <IconButton icon={CopyPlus} label="Duplicate" onPress={() => void duplicateBlock()} />
+              <IconButton icon={CopyPlus} label="Duplicate" onPress={duplicateBlock} />
               <IconButton icon={Trash2} label="Delete" onPress={requestDeletion} />
             </>
           )}

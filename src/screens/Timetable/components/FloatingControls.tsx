@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { openNewBlock } from '@/components/navigation';
 import { PrimaryFill } from '@/components/PrimaryFill';
 import { useTabBarInset } from '@/components/TabBar';
 import { useToast } from '@/components/Toast';
@@ -14,7 +15,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setSelectedDate } from '@/store/slices/timetable';
 import { createStyleHook, RADIUS } from '@/theme';
 
-import { openNewBlock } from '../navigation';
 import type { TimetableDay } from '../types';
 import { BlockActionBar } from './BlockActionBar';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -88,10 +88,13 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
   addButton: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 56,
-    height: 56,
+    width: 58,
+    height: 58,
     marginLeft: 'auto',
     marginRight: 6,
+    // The border separates the button from a green block behind it.
+    borderWidth: 2,
+    borderColor: colors.backgroundEnd,
     borderRadius: RADIUS.pill,
     boxShadow: shadows.floating,
   },

@@ -4,15 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { formatTime } from '@/lib/date/format';
+import { openCheckIn } from '@/components/navigation';
 import { addDays, toSingleDateRange } from '@/lib/date/localDate';
-import { getMinuteOfDay, MINUTES_PER_DAY } from '@/lib/date/localTime';
-import { canCheckIn, getCheckInDeadline, getCheckInWindowState } from '@/lib/schedule/status';
+import { MINUTES_PER_DAY } from '@/lib/date/localTime';
+import { formatCheckInDeadline } from '@/lib/schedule/formatCheckInDeadline';
+import { canCheckIn, getCheckInWindowState } from '@/lib/schedule/status';
 import { useGetScheduleQuery } from '@/store/endpoints/schedule';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 import { GUTTER } from '@/theme';
-
-import { openCheckIn } from '../navigation';
 
 /** After midnight, offers the earliest of yesterday's blocks whose check-in is still open. */
 export function LateCheckInBanner(): ReactNode {
@@ -26,7 +25,7 @@ export function LateCheckInBanner(): ReactNode {
   const block = currentData?.blocks.find((candidate) => canCheckIn(candidate, now));
   if (!block) return null;
 
-  const deadlineText = formatTime(getMinuteOfDay(getCheckInDeadline(block)), clockFormat);
+  const deadlineText = formatCheckInDeadline(block, clockFormat);
   return (
     <Card style={styles.banner}>
       <ListRow label={block.taskName} description={`From yesterday · open until ${deadlineText}`}>

@@ -1,8 +1,9 @@
 import type { AccessibilityActionEvent } from 'react-native';
 
+import { openBlockEditor, openCheckInDetail } from '@/components/navigation';
 import { useToast } from '@/components/Toast';
 import type { TouchableProps } from '@/components/Touchable';
-import { formatTime } from '@/lib/date/format';
+import { formatSpokenTimeRange } from '@/lib/date/format';
 import { getScheduleErrorMessage } from '@/lib/errors/scheduleErrors';
 import { SLOT_MINUTES } from '@/lib/schedule/blockInput';
 import { getDraggedRange } from '@/lib/schedule/dragRange';
@@ -10,7 +11,6 @@ import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useAppDispatch, useSetting, useToday } from '@/store/hooks';
 import { setSelectedOccurrenceId } from '@/store/slices/timetable';
 
-import { openBlockEditor, openCheckInDetail } from '../navigation';
 import type { MoveBlock } from './useMoveBlock';
 
 const EDIT_ACTION = { name: 'edit', label: 'Edit' };
@@ -29,7 +29,7 @@ export function useBlockInteractions(block: ScheduledBlock, moveBlock: MoveBlock
   const toast = useToast();
   const clockFormat = useSetting('clockFormat');
   const isPast = block.date < useToday();
-  const timeText = `${formatTime(block.startMin, clockFormat)} to ${formatTime(block.endMin, clockFormat)}`;
+  const timeText = formatSpokenTimeRange(block, clockFormat);
   const statusText = block.kind === 'break' ? 'break' : block.status;
   const label = `${block.taskName}, ${timeText}, ${statusText}${block.isRecurring ? ', repeats' : ''}`;
 

@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { openNewBlock } from '@/components/navigation';
 import { useToast } from '@/components/Toast';
 import type { TimeRange } from '@/lib/date/localTime';
 import { getScheduleErrorMessage, type ScheduleErrorDetail } from '@/lib/errors/scheduleErrors';
@@ -14,7 +15,6 @@ import { useAppDispatch, useServices } from '@/store/hooks';
 import { setSelectedOccurrenceId } from '@/store/slices/timetable';
 
 import { DRAG_THRESHOLD } from '../geometry';
-import { openNewBlock } from '../navigation';
 import type { TimetableDay } from '../types';
 import type { BlockDrag } from './useBlockDrag';
 

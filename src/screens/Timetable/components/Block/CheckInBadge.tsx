@@ -2,13 +2,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { openCheckIn } from '@/components/navigation';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from '@/theme';
 
 import { CHECK_IN_BADGE_WIDTH } from '../../geometry';
-import { openCheckIn } from '../../navigation';
 
 const MAX_HEIGHT = 34;
 const MAX_MARGIN = 10;

@@ -4,6 +4,7 @@ import { GestureDetector, type NativeGesture, type PanGesture } from 'react-nati
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { openBlockEditor } from '@/components/navigation';
 import type { TimeRange } from '@/lib/date/localTime';
 import { SLOT_MINUTES } from '@/lib/schedule/blockInput';
 import type { DragMode } from '@/lib/schedule/dragRange';
@@ -13,7 +14,6 @@ import { createStyleHook, MIN_TOUCH_SIZE, RADIUS } from '@/theme';
 
 import { CHECK_IN_BADGE_WIDTH, getBlockFrame } from '../../geometry';
 import type { BlockDrag } from '../../hooks/useBlockDrag';
-import { openBlockEditor } from '../../navigation';
 import { BlockContent, type BlockProps } from '.';
 import { createSelectionPan, useSelectionStyles } from './selection';
 

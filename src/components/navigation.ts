@@ -18,3 +18,9 @@ export function openCheckIn(occurrenceId: string): void {
 export function openCheckInDetail(checkInId: string): void {
   router.navigate({ pathname: '/check-in-detail/[checkInId]', params: { checkInId } });
 }
+
+/** Goes to the previous screen, or to the Timetable when a link opened this screen first. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

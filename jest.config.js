@@ -38,6 +38,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

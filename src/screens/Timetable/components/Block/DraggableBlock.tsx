@@ -41,11 +41,15 @@ export function DraggableBlock({ drag, scrollGesture, ...props }: DraggableBlock
   // The block stays where it was dropped until its stored times arrive.
   useEffect(() => () => range.set(null), [range, startMin, endMin]);
 
+  // A transform moves the block without a layout pass.
   const frameStyle = useAnimatedStyle(() => {
     const draggedRange = range.get();
-    if (draggedRange) return getBlockFrame(draggedRange);
-    const { top, height } = getBlockFrame({ startMin, endMin });
-    return { top: withSpring(top, RETURN_SPRING), height: withSpring(height, RETURN_SPRING) };
+    const { top, height } = getBlockFrame(draggedRange ?? { startMin, endMin });
+    if (draggedRange) return { height, transform: [{ translateY: top }] };
+    return {
+      height: withSpring(height, RETURN_SPRING),
+      transform: [{ translateY: withSpring(top, RETURN_SPRING) }],
+    };
   });
 
   function handleDrop(droppedRange: TimeRange): void {

@@ -12,6 +12,7 @@ export function createSelectionPan(scrollGesture: NativeGesture): PanGesture {
 export const useSelectionStyles = createStyleHook(({ colors, shadows }) => ({
   frame: {
     ...BLOCK_COLUMN,
+    top: 0,
     zIndex: 1,
     borderRadius: RADIUS.block,
     backgroundColor: colors.background,

@@ -17,34 +17,15 @@ interface DragFeedbackProps extends ScrollState {
   drag: BlockDrag;
 }
 
-function ActiveDragFeedback({
-  drag,
-  range,
-  ...scrollState
-}: DragFeedbackProps & { range: TimeRange }): ReactNode {
-  const styles = useStyles();
-  const clockFormat = useSetting('clockFormat');
-  const { pointer } = drag;
-  useEdgeScroll(pointer, scrollState);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: pointer.get().y - LABEL_OFFSET }],
-  }));
-
-  return (
-    <Animated.View style={[styles.label, positionStyle]}>
-      <Text variant="captionStrong" color="inverseOnSurface">
-        {`${formatTimeRange(range, clockFormat)} · ${formatDuration(range.endMin - range.startMin)}`}
-      </Text>
-    </Animated.View>
-  );
+function EdgeScroller({ drag, ...scrollState }: DragFeedbackProps): null {
+  useEdgeScroll(drag.pointer, scrollState);
+  return null;
 }
 
-/**
- * During a drag: the times above the pointer, a haptic tick for each snap, and scrolling near the
- * edges. It is the only component that renders during a drag, once for each snap.
- */
-export function DragFeedback(props: DragFeedbackProps): ReactNode {
+/** The only component that renders during a drag, once for each snap. */
+function SnapFeedback(props: DragFeedbackProps): ReactNode {
   const { haptics } = useServices();
+  const clockFormat = useSetting('clockFormat');
   const { isActive, range } = props.drag;
   const [snappedRange, setSnappedRange] = useState<TimeRange | null>(null);
 
@@ -60,7 +41,32 @@ export function DragFeedback(props: DragFeedbackProps): ReactNode {
     },
   );
 
-  return snappedRange && <ActiveDragFeedback {...props} range={snappedRange} />;
+  if (!snappedRange) return null;
+  const durationText = formatDuration(snappedRange.endMin - snappedRange.startMin);
+  return (
+    <>
+      <EdgeScroller {...props} />
+      <Text variant="captionStrong" color="inverseOnSurface">
+        {`${formatTimeRange(snappedRange, clockFormat)} · ${durationText}`}
+      </Text>
+    </>
+  );
+}
+
+/** During a drag: the times above the pointer, a haptic tick for each snap, and edge scrolling. */
+export function DragFeedback(props: DragFeedbackProps): ReactNode {
+  const styles = useStyles();
+  const { isActive, pointer } = props.drag;
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: isActive.get() ? 1 : 0,
+    transform: [{ translateY: pointer.get().y - LABEL_OFFSET }],
+  }));
+
+  return (
+    <Animated.View style={[styles.label, positionStyle]}>
+      <SnapFeedback {...props} />
+    </Animated.View>
+  );
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({

@@ -35,10 +35,13 @@ export function DragOutline({ drag, blocks }: DragOutlineProps): ReactNode {
     const hasOverlap = blockRanges.some(
       (block) => block.id !== draggedId && doRangesOverlap(block, draggedRange),
     );
+    if (draggedId !== null && !hasOverlap) return { opacity: 0 };
+    const { top, height } = getBlockFrame(draggedRange);
     return {
-      ...getBlockFrame(draggedRange),
+      opacity: 1,
+      height,
+      transform: [{ translateY: top }],
       ...(hasOverlap ? overlapColors : freeColors),
-      opacity: hasOverlap || draggedId === null ? 1 : 0,
     };
   });
 
@@ -48,6 +51,7 @@ export function DragOutline({ drag, blocks }: DragOutlineProps): ReactNode {
 const styles = StyleSheet.create({
   outline: {
     ...BLOCK_COLUMN,
+    top: 0,
     zIndex: 2,
     borderWidth: 2,
     borderRadius: RADIUS.block,

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useTabBarInset } from '@/components/TabBar';
+import { parseOccurrenceId } from '@/lib/schedule/recurrence';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useAppSelector } from '@/store/hooks';
 
@@ -32,12 +33,14 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
   const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
 
   function renderBlock(block: ScheduledBlock): ReactNode {
+    // Keyed by series, a recurring block keeps its views from one date to the next.
+    const key = parseOccurrenceId(block.id).seriesId;
     const props = { block, moveBlock, scrollOffset };
     if (block.id !== selectedId || block.status === 'done') {
-      return <StaticBlock key={block.id} {...props} />;
+      return <StaticBlock key={key} {...props} />;
     }
-    if (day.isPast) return <PastBlock key={block.id} {...props} scrollGesture={scrollGesture} />;
-    return <DraggableBlock key={block.id} {...props} scrollGesture={scrollGesture} drag={drag} />;
+    if (day.isPast) return <PastBlock key={key} {...props} scrollGesture={scrollGesture} />;
+    return <DraggableBlock key={key} {...props} scrollGesture={scrollGesture} drag={drag} />;
   }
 
   return (

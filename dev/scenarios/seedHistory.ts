@@ -1,4 +1,3 @@
-import { updateDerivedState } from '@/commands/common/updateDerivedState';
 import { setMetadata } from '@/database/metadata';
 import { insertRows } from '@/database/tables';
 import { DEFAULT_PHOTO_DIRECTORY, listPhotoFilePaths } from '@/lib/checkIns/photoFiles';
@@ -9,6 +8,7 @@ import { floorToSlot } from '@/lib/schedule/blockInput';
 import { expandTemplates } from '@/lib/schedule/recurrence';
 import { getOccurrenceStatus, hasEnded, hasStarted } from '@/lib/schedule/status';
 import type { BlockOccurrence, BlockTemplate } from '@/lib/schedule/types';
+import { updateStreakDays } from '@/lib/streaks/updateStreakDays';
 import { TASK_COLORS } from '@/lib/tasks/colors';
 import type { Task } from '@/lib/tasks/types';
 import { toCaseFoldedKey } from '@/lib/text';
@@ -139,7 +139,7 @@ export async function seedHistory(
       await insertRows(executor, 'BlockTemplate', [template]);
       await insertRows(executor, 'BlockOccurrence', occurrences);
       await insertRows(executor, 'CheckIn', checkIns);
-      await updateDerivedState(executor, now, occurrences);
+      await updateStreakDays(executor, occurrences);
     }
     await setMetadata(executor, 'generatedThroughDate', today);
   });

@@ -1,12 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import { StyleSheet } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme as usePaperTheme,
-} from 'react-native-paper';
+import { DefaultTheme, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { FONT_FAMILIES } from './typography';
@@ -31,9 +26,9 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alphaByte.toString(16).padStart(2, '0');
 }
 
-function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
+function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
   // Each weight is a separate family, so Paper's own fontWeight values are reset.
-  const fonts = mapValues(baseTheme.fonts, (font) => ({
+  const fonts = mapValues(DefaultTheme.fonts, (font) => ({
     ...font,
     fontFamily: font.fontWeight === '400' ? FONT_FAMILIES.regular : FONT_FAMILIES.semibold,
     fontWeight: 'normal',
@@ -41,17 +36,18 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   })) as MD3Theme['fonts'];
 
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onBackground: palette.onSurface,
       onPrimaryContainer: palette.onSurface,
       secondary: palette.primary,
       secondaryContainer: palette.primaryContainer,
       onSecondaryContainer: palette.onSurface,
-      elevation: mapValues(baseTheme.colors.elevation, () => palette.surface),
+      elevation: mapValues(DefaultTheme.colors.elevation, () => palette.surface),
     },
     shadows: {
       control: `0px 1px 3px ${applyOpacity(palette.shadow, 0.14)}`,
@@ -60,8 +56,8 @@ function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, { dark: false });
+export const DARK_THEME = createTheme(DARK_PALETTE, { dark: true });
 
 export function useTheme(): AppTheme {
   return usePaperTheme<AppTheme>().dark ? DARK_THEME : LIGHT_THEME;

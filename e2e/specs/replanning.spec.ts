@@ -62,17 +62,31 @@ test('restores the blocks of days off', async ({ page }) => {
   await expect(getBlock(page, 'Study, 09:00 to 10:00')).toBeVisible();
 });
 
-test('saves an overnight block as two blocks', async ({ page }) => {
-  await getButton(page, 'Add block').tap();
-  await selectTime(page, 'Start time', '22:00');
-  await selectTime(page, 'End time', '06:00');
-  await saveWithName(page, 'Night shift');
+test.describe('an overnight block', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Add block').tap();
+    await selectTime(page, 'Start time', '22:00');
+    await selectTime(page, 'End time', '06:00');
+    await saveWithName(page, 'Night shift');
+    await getButton(page, 'Save two blocks').tap();
+  });
 
-  await getButton(page, 'Save two blocks').tap();
+  test('is saved as two blocks', async ({ page }) => {
+    await expect(getBlock(page, 'Night shift, 22:00 to 24:00')).toBeInViewport();
+    await getButton(page, 'Next day').tap();
+    await expect(getBlock(page, 'Night shift, 00:00 to 06:00')).toBeInViewport();
+  });
 
-  await expect(getBlock(page, 'Night shift, 22:00 to 24:00')).toBeInViewport();
-  await getButton(page, 'Next day').tap();
-  await expect(getBlock(page, 'Night shift, 00:00 to 06:00')).toBeInViewport();
+  test('is edited as one block', async ({ page }) => {
+    await getBlock(page, 'Night shift').tap();
+    await getButton(page, 'Edit').tap();
+
+    await selectTime(page, 'End time', '07:00');
+    await getButton(page, 'Save').tap();
+
+    await getButton(page, 'Next day').tap();
+    await expect(getBlock(page, 'Night shift, 00:00 to 07:00')).toBeVisible();
+  });
 });
 
 test('shows times in the 12-hour format after the setting changes', async ({ page }) => {

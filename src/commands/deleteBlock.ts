@@ -1,10 +1,8 @@
-import { parseOccurrenceId } from '@/lib/schedule/recurrence';
-import { cancelOccurrence, removeSeriesTail } from '@/lib/schedule/seriesChanges';
+import { listBlockParts } from '@/lib/schedule/overnightHalves';
 import type { EditScope } from '@/lib/schedule/types';
 import type { Services } from '@/services';
 
-import { commitOccurrences, commitScheduleChange } from './common/commitScheduleChange';
-import { readSeriesRows } from './common/readSeriesRows';
+import { commitRemoval } from './common/commitRemoval';
 import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
 import { getEditableBlock } from './common/scheduleGuards';
 
@@ -13,17 +11,16 @@ export interface DeleteBlockRequest {
   scope: EditScope;
 }
 
-/** Removes a block, or its series from that date on, from the timetable. Check-ins stay. */
+/**
+ * Removes a block, or its series from that date on, from the timetable, together with the other
+ * half of an overnight block. Check-ins stay.
+ */
 export function deleteBlock(
   services: Services,
   { occurrenceId, scope }: DeleteBlockRequest,
 ): Promise<UndoableChange> {
   return runUndoableChange(services, async (executor, now) => {
     const block = await getEditableBlock(executor, occurrenceId, now);
-    if (scope === 'occurrence') return commitOccurrences(executor, now, [cancelOccurrence(block)]);
-
-    const before = await readSeriesRows(executor, parseOccurrenceId(block.id).seriesId, block.date);
-    const after = removeSeriesTail(before, block.date);
-    return commitScheduleChange(executor, now, { before, after });
+    return commitRemoval(executor, now, await listBlockParts(executor, block), scope);
   });
 }

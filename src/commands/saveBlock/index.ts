@@ -1,14 +1,17 @@
 import uniq from 'lodash/uniq';
 
+import { toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import type { BlockInput } from '@/lib/schedule/blockInput';
 import { splitAtMidnight } from '@/lib/schedule/overnight';
+import { listEditableParts } from '@/lib/schedule/overnightHalves';
 import { parseOccurrenceId } from '@/lib/schedule/recurrence';
-import type { EditScope } from '@/lib/schedule/types';
+import type { EditScope, ScheduledBlock } from '@/lib/schedule/types';
 import { deleteTaskIfUnused } from '@/lib/tasks/sql';
 import type { Services } from '@/services';
 import type { SqlExecutor } from '@/services/Database';
 
+import { commitRemoval } from '../common/commitRemoval';
 import { getEditableBlock } from '../common/scheduleGuards';
 import { type BlockWrite, writeOccurrence, writeSeries } from './writeBlock';
 
@@ -32,13 +35,23 @@ export interface SaveBlockResult {
   didCompleteChallenges: boolean;
 }
 
+async function listTargetParts(
+  executor: SqlExecutor,
+  now: Date,
+  target?: EditTarget,
+): Promise<ScheduledBlock[]> {
+  if (!target) return [];
+  const block = await getEditableBlock(executor, target.occurrenceId, now);
+  return listEditableParts(executor, block, toLocalDate(now));
+}
+
 async function writeBlocks(
   executor: SqlExecutor,
   services: Services,
   { input, target, splitOvernight }: SaveBlockRequest,
 ): Promise<BlockWrite[]> {
   const now = services.clock.getNow();
-  const block = target && (await getEditableBlock(executor, target.occurrenceId, now));
+  const [block, secondHalf] = await listTargetParts(executor, now, target);
   const isOneDayEdit = block?.isRecurring
     ? target?.scope === 'occurrence'
     : input.recurrence === 'none';
@@ -49,17 +62,20 @@ async function writeBlocks(
   };
   const [firstInput, secondInput] = splitOvernight ? splitAtMidnight(scopedInput) : [scopedInput];
 
-  const writes = [
-    block && isOneDayEdit
-      ? await writeOccurrence(executor, services, firstInput, block)
-      : await writeSeries(
-          executor,
-          services,
-          firstInput,
-          block && parseOccurrenceId(block.id).seriesId,
-        ),
-  ];
-  if (secondInput) writes.push(await writeSeries(executor, services, secondInput));
+  function writePart(partInput: BlockInput, part?: ScheduledBlock): Promise<BlockWrite> {
+    if (part && isOneDayEdit) return writeOccurrence(executor, services, partInput, part);
+    return writeSeries(executor, services, partInput, part && parseOccurrenceId(part.id).seriesId);
+  }
+
+  // The second half changes first, because the first may move into the time that it occupied.
+  const writes: BlockWrite[] = [];
+  if (secondInput) {
+    writes.push(await writePart(secondInput, secondHalf));
+  } else if (secondHalf) {
+    await commitRemoval(executor, now, [secondHalf], isOneDayEdit ? 'occurrence' : 'future');
+  }
+  writes.push(await writePart(firstInput, block));
+
   if (block) await deleteTaskIfUnused(executor, block.taskId);
   return writes;
 }

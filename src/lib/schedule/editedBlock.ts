@@ -1,12 +1,15 @@
+import type { LocalDate } from '@/lib/date/localDate';
 import type { SqlExecutor } from '@/services/Database';
 
 import type { BlockInput } from './blockInput';
+import { listEditableParts } from './overnightHalves';
 import { parseOccurrenceId } from './recurrence';
 import { findScheduledBlock } from './scheduledBlocks';
 import { listSeriesTemplates } from './sql';
 import type { ScheduledBlock } from './types';
 
 export interface EditedBlock {
+  /** The first half, when `input` describes an overnight block. */
   block: ScheduledBlock;
   input: BlockInput;
 }
@@ -15,13 +18,17 @@ export interface EditedBlock {
 export async function findEditedBlock(
   executor: SqlExecutor,
   occurrenceId: string,
+  today: LocalDate,
 ): Promise<EditedBlock | null> {
-  const block = await findScheduledBlock(executor, occurrenceId);
-  const templates = await listSeriesTemplates(executor, parseOccurrenceId(occurrenceId).seriesId);
-  const template = templates.find(({ id }) => id === block?.templateId);
-  if (!block || !template) return null;
+  const selectedBlock = await findScheduledBlock(executor, occurrenceId);
+  if (!selectedBlock) return null;
+  const [block, secondHalf] = await listEditableParts(executor, selectedBlock, today);
+  const templates = await listSeriesTemplates(executor, parseOccurrenceId(block.id).seriesId);
+  const template = templates.find(({ id }) => id === block.templateId);
+  if (!template) return null;
 
-  const { taskName, kind, date, startMin, endMin, blockApps } = block;
+  const { taskName, kind, date, startMin, blockApps } = block;
+  const { endMin } = secondHalf ?? block;
   const { recurrence, weekdays } = template;
   // An earlier template ends where the next one starts; only the last has the series' end date.
   const seriesEndDate = block.isRecurring ? (templates.at(-1)?.endDate ?? null) : null;

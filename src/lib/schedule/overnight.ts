@@ -2,20 +2,23 @@ import { addDays, DAYS_PER_WEEK } from '@/lib/date/localDate';
 import { MINUTES_PER_DAY, type TimeRange } from '@/lib/date/localTime';
 
 import type { BlockInput } from './blockInput';
-import { MONDAY_TO_FRIDAY } from './recurrence';
+import { listWeekdays } from './recurrence';
 
 export function isOvernight({ startMin, endMin }: TimeRange): boolean {
   return endMin < startMin;
 }
 
+export function getNextWeekday(weekday: number): number {
+  return (weekday + 1) % DAYS_PER_WEEK;
+}
+
 function moveToNextDay(input: BlockInput): BlockInput {
-  const weekdays = input.recurrence === 'weekdays' ? MONDAY_TO_FRIDAY : input.weekdays;
   return {
     ...input,
     date: addDays(input.date, 1),
     endDate: input.endDate && addDays(input.endDate, 1),
     recurrence: input.recurrence === 'weekdays' ? 'custom' : input.recurrence,
-    weekdays: weekdays.map((weekday) => (weekday + 1) % DAYS_PER_WEEK),
+    weekdays: listWeekdays(input).map(getNextWeekday),
   };
 }
 

@@ -13,6 +13,7 @@ import type { BlockFields, BlockOccurrence, BlockTemplate, RecurrenceRule } from
 export const HORIZON_DAYS = 14;
 
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+const PRESET_WEEKDAYS = { none: [], daily: [0, 1, 2, 3, 4, 5, 6], weekdays: MONDAY_TO_FRIDAY };
 
 /** A series has one id per date, whether that occurrence is stored yet or not. */
 export function toOccurrenceId(seriesId: string, date: LocalDate): string {
@@ -23,18 +24,14 @@ export function parseOccurrenceId(occurrenceId: string): { seriesId: string; dat
   return { date: occurrenceId.slice(0, 10), seriesId: occurrenceId.slice(11) };
 }
 
+export function listWeekdays(rule: Pick<RecurrenceRule, 'recurrence' | 'weekdays'>): number[] {
+  return rule.recurrence === 'custom' ? rule.weekdays : PRESET_WEEKDAYS[rule.recurrence];
+}
+
 function matchesDate(rule: RecurrenceRule, date: LocalDate): boolean {
   if (date < rule.startDate || (rule.endDate !== null && date > rule.endDate)) return false;
-  switch (rule.recurrence) {
-    case 'none':
-      return date === rule.startDate;
-    case 'daily':
-      return true;
-    case 'weekdays':
-      return MONDAY_TO_FRIDAY.includes(getWeekday(date));
-    case 'custom':
-      return rule.weekdays.includes(getWeekday(date));
-  }
+  if (rule.recurrence === 'none') return date === rule.startDate;
+  return listWeekdays(rule).includes(getWeekday(date));
 }
 
 export function findFirstMatchingDate(rule: RecurrenceRule): LocalDate | undefined {

@@ -2,7 +2,7 @@ import { deleteBlock } from '@/commands/deleteBlock';
 import { moveOccurrence } from '@/commands/moveOccurrence';
 import { type RefreshResult, refreshSchedule } from '@/commands/refreshSchedule';
 import { saveBlock } from '@/commands/saveBlock';
-import type { DateRange } from '@/lib/date/localDate';
+import { type DateRange, toLocalDate } from '@/lib/date/localDate';
 import { findEditedBlock } from '@/lib/schedule/editedBlock';
 import { findScheduledBlock, listScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
 import { listDayOffDates } from '@/lib/schedule/sql';
@@ -19,7 +19,14 @@ export const scheduleApi = api.injectEndpoints({
       providesTags: ['Schedule', 'Task'],
     }),
     // The editor's initial values: read once for each opening, and never while the form is open.
-    getEditedBlock: build.query({ queryFn: createReadFn(findEditedBlock), keepUnusedDataFor: 0 }),
+    getEditedBlock: build.query({
+      queryFn: createQueryFn(({ clock, database }, occurrenceId: string) =>
+        database.runExclusive((executor) =>
+          findEditedBlock(executor, occurrenceId, toLocalDate(clock.getNow())),
+        ),
+      ),
+      keepUnusedDataFor: 0,
+    }),
     getScheduledBlock: build.query({
       queryFn: createReadFn(findScheduledBlock),
       providesTags: ['Schedule', 'Task'],

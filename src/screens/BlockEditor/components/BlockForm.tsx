@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { getScheduleErrorMessage } from '@/lib/errors/scheduleErrors';
 import { type BlockInput, getTaskName, listInvalidFields } from '@/lib/schedule/blockInput';
-import { splitAtMidnight } from '@/lib/schedule/overnight';
+import { isOvernight, splitAtMidnight } from '@/lib/schedule/overnight';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useServices, useSetting, useToday } from '@/store/hooks';
 
@@ -65,11 +65,14 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
 
   function handleSave(): void {
     setDidAttemptSave(true);
+    if (allInvalidFields.length > 0) return;
     // Colour belongs to the task, so both scopes are equal unless something else differs.
     const isScopeIrrelevant =
       !block?.overridden && isEqual({ ...draft, color: null }, initialInput);
-    if (allInvalidFields.length === 0)
-      saveFlow.continueSave(isScopeIrrelevant ? { scope: 'occurrence' } : {});
+    saveFlow.continueSave({
+      scope: isScopeIrrelevant ? 'occurrence' : undefined,
+      splitOvernight: isOvernight(initialInput),
+    });
   }
 
   const fieldProps = { input, invalidFields, onChange: updateInput };

@@ -5,6 +5,7 @@ import type { ButtonProps } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { formatSpokenTimeRange, formatTime } from '@/lib/date/format';
 import { type BlockInput, getRecurrenceRule, getTaskName } from '@/lib/schedule/blockInput';
+import { splitAtMidnight } from '@/lib/schedule/overnight';
 import { useSetting } from '@/store/hooks';
 
 import type { SaveFlow } from '../hooks/useSaveFlow';
@@ -27,7 +28,9 @@ function findFutureOnlyReason({
   if (!isEqual(getRecurrenceRule(input), getRecurrenceRule(initialInput))) {
     return 'A change to how a block repeats applies from this day on.';
   }
-  if (isDone && FIELDS_FIXED_WHEN_DONE.some((field) => input[field] !== initialInput[field])) {
+  const [firstPart] = splitAtMidnight(input);
+  const [initialPart] = splitAtMidnight(initialInput);
+  if (isDone && FIELDS_FIXED_WHEN_DONE.some((field) => firstPart[field] !== initialPart[field])) {
     return 'You have checked in to this one, so the change starts with the next.';
   }
   return undefined;
@@ -44,7 +47,7 @@ export function SaveDialog(props: SaveDialogProps): ReactNode {
       return (
         <Dialog
           title="Runs past midnight"
-          message={`This is saved as two blocks: ${formatTime(props.input.startMin, clockFormat)} to midnight, then midnight to ${formatTime(props.input.endMin, clockFormat)} the next day. Each has its own check-in, and is edited or deleted on its own.`}
+          message={`This is saved as two blocks: ${formatTime(props.input.startMin, clockFormat)} to midnight, then midnight to ${formatTime(props.input.endMin, clockFormat)} the next day. You edit and delete them together${props.input.kind === 'task' ? ', and check in to each' : ''}.`}
           actions={[
             {
               label: 'Save two blocks',

@@ -112,9 +112,7 @@ export function TimeFields({
       {invalidFields.includes('times') && (
         <FieldError message="Choose an end that differs from the start." />
       )}
-      {isOvernight(input) && (
-        <FieldHint text="Ends the next day, so it will be split at midnight." />
-      )}
+      {isOvernight(input) && <FieldHint text="Ends the next day, so it is split at midnight." />}
       {hasPassed && (
         <FieldHint
           text={`This time has already passed${willBeMissed ? ', so the block will show as missed' : ''}.`}

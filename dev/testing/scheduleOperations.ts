@@ -63,6 +63,7 @@ const operationArbitrary = fc.record({
   dayCount: fc.option(fc.constantFrom(0, 1, 3, 18), { freq: 2 }),
   blockIndex: fc.nat(3),
   scope: fc.constantFrom('occurrence', 'future'),
+  isLastEndFixed: fc.boolean(),
   clockDeltaMinutes: fc.constantFrom(45, 200, 700, 1440, 2880, 25_000, -90, -3000),
   fields: blockFieldsArbitrary,
   durationMinutes: fc.constantFrom(45, 60, 60, 120, 480),
@@ -126,7 +127,10 @@ async function runOperation(
       await setClockTime(services, addMinutes(now, operation.clockDeltaMinutes).toISOString());
       return undefined;
     case 'shift':
-      return shiftRemainingOccurrences(services, 30);
+      return shiftRemainingOccurrences(services, {
+        shiftMinutes: 30,
+        isLastEndFixed: operation.isLastEndFixed,
+      });
     case 'copy':
       return copyOccurrences(services, {
         sourceDate: toLocalDate(now),

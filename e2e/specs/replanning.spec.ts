@@ -28,6 +28,17 @@ test('shifts the remaining blocks in four taps', async ({ page }) => {
   await expect(getBlock(page, 'Study, 09:30 to 10:30')).toBeVisible();
 });
 
+test('shifts the other blocks when the last one ends at midnight', async ({ page }) => {
+  await createBlock(page);
+  await createBlock(page, { taskName: 'Sleep', kind: 'break', startMin: 1380, endMin: 1440 });
+
+  await openDayMenuItem(page, 'Running late');
+  await page.getByRole('switch', { name: 'Finish the day on time' }).tap();
+  await getButton(page, 'Move 1 block').tap();
+
+  await expect(getBlock(page, 'Study, 09:15 to 10:15')).toBeVisible();
+});
+
 test('copies today to tomorrow in three taps', async ({ page }) => {
   await createBlock(page);
 

@@ -31,7 +31,7 @@ describe('shiftRemainingOccurrences', () => {
   it('moves a running block and a later one', async () => {
     await setClockTime(services, `${TODAY}T09:20`);
 
-    await shiftRemainingOccurrences(services, 60);
+    await shiftRemainingOccurrences(services, { shiftMinutes: 60 });
 
     expect(await listBlockSummaries(services, TODAY)).toEqual([
       'Study 10:00–11:00',
@@ -42,7 +42,7 @@ describe('shiftRemainingOccurrences', () => {
   it('does not move an ended block', async () => {
     await setClockTime(services, `${TODAY}T10:00`);
 
-    await shiftRemainingOccurrences(services, 15);
+    await shiftRemainingOccurrences(services, { shiftMinutes: 15 });
 
     expect(await listBlockSummaries(services, TODAY)).toEqual([
       'Study 09:00–10:00',
@@ -51,7 +51,7 @@ describe('shiftRemainingOccurrences', () => {
   });
 
   it('does not change the other dates of a series', async () => {
-    await shiftRemainingOccurrences(services, 30);
+    await shiftRemainingOccurrences(services, { shiftMinutes: 30 });
 
     expect(await listBlockSummaries(services, TOMORROW)).toEqual(['Study 09:00–10:00']);
   });
@@ -59,7 +59,7 @@ describe('shiftRemainingOccurrences', () => {
   it('moves nothing and names the block that would pass midnight', async () => {
     await createBlock(services, { taskName: 'Film', startMin: 1320, endMin: 1425 });
 
-    await expect(shiftRemainingOccurrences(services, 30)).rejects.toMatchObject({
+    await expect(shiftRemainingOccurrences(services, { shiftMinutes: 30 })).rejects.toMatchObject({
       detail: { code: 'shift_passes_midnight', taskName: 'Film' },
     });
     expect(await listBlockSummaries(services, TODAY)).toEqual([
@@ -72,8 +72,43 @@ describe('shiftRemainingOccurrences', () => {
     await checkInAtStart(services, 'Read', TODAY);
     await setClockTime(services, `${TODAY}T08:00`);
 
-    await expect(shiftRemainingOccurrences(services, 60)).rejects.toMatchObject({
+    await expect(shiftRemainingOccurrences(services, { shiftMinutes: 60 })).rejects.toMatchObject({
       detail: { code: 'shift_overlaps_done', taskName: 'Study', doneTaskName: 'Read' },
+    });
+  });
+});
+
+describe('shiftRemainingOccurrences with isLastEndFixed', () => {
+  const request = { shiftMinutes: 60, isLastEndFixed: true };
+
+  beforeEach(() => createBlock(services, { taskName: 'Sleep', startMin: 1380, endMin: 1440 }));
+
+  it('does not move the last block when its time stays free', async () => {
+    await shiftRemainingOccurrences(services, request);
+
+    expect(await listBlockSummaries(services, TODAY)).toEqual([
+      'Study 10:00–11:00',
+      'Read 11:30–12:00',
+      'Sleep 23:00–24:00',
+    ]);
+  });
+
+  it('shortens the last block by the time that the previous one needs', async () => {
+    await createBlock(services, { taskName: 'Film', startMin: 1260, endMin: 1335 });
+
+    await shiftRemainingOccurrences(services, request);
+
+    expect((await listBlockSummaries(services, TODAY)).slice(2)).toEqual([
+      'Film 22:00–23:15',
+      'Sleep 23:15–24:00',
+    ]);
+  });
+
+  it('names the last block when no time would remain for it', async () => {
+    await createBlock(services, { taskName: 'Film', startMin: 1260, endMin: 1380 });
+
+    await expect(shiftRemainingOccurrences(services, request)).rejects.toMatchObject({
+      detail: { code: 'shift_passes_midnight', taskName: 'Sleep' },
     });
   });
 });
@@ -197,7 +232,7 @@ describe('undoScheduleChange', () => {
   let change: UndoableChange;
 
   beforeEach(async () => {
-    change = await shiftRemainingOccurrences(services, 30);
+    change = await shiftRemainingOccurrences(services, { shiftMinutes: 30 });
   });
 
   it('restores the times after only a status has advanced', async () => {

@@ -1,84 +1,51 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
-import { Icon } from '@/components/Icon';
 import { ListSection } from '@/components/ListSection';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
-import { TaskDot } from '@/components/TaskDot';
+import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useSubmitOnce } from '@/components/useSubmitOnce';
 import { useUndoToast } from '@/components/useUndoToast';
-import { formatTime } from '@/lib/date/format';
-import { MINUTES_PER_DAY } from '@/lib/date/localTime';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
-import { planShift } from '@/lib/schedule/shift';
-import type { ScheduledBlock } from '@/lib/schedule/types';
+import { planShift, requiresFixedEnd } from '@/lib/schedule/shift';
 import { formatCount } from '@/lib/text';
 import { useShiftRemainingOccurrencesMutation } from '@/store/endpoints/replanning';
-import { useNow, useSetting } from '@/store/hooks';
-import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
+import { useNow } from '@/store/hooks';
 
 import type { DaySheetProps } from '../../types';
+import { ShiftPreviewRow } from './ShiftPreviewRow';
 
 const SHIFT_OPTIONS = [15, 30, 60].map((value) => ({ value, label: `${value} min` }));
 
-function PreviewRow({
-  block,
-  shiftMinutes,
-}: {
-  block: ScheduledBlock;
-  shiftMinutes: number;
-}): ReactNode {
-  const { colors } = useTheme();
-  const clockFormat = useSetting('clockFormat');
-  const oldStartText = formatTime(block.startMin - shiftMinutes, clockFormat);
-  const newStartText = formatTime(block.startMin % MINUTES_PER_DAY, clockFormat);
-
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${block.taskName}, from ${oldStartText} to ${newStartText}`}
-      style={styles.row}
-    >
-      <TaskDot color={block.kind === 'task' ? block.color : colors.outline} size={10} />
-      <Text variant="bodyMedium" numberOfLines={1} style={styles.name}>
-        {block.taskName}
-      </Text>
-      <Text
-        variant="caption"
-        color="onSurfaceVariant"
-        maxFontSizeMultiplier={1.3}
-        style={styles.time}
-      >
-        {oldStartText}
-      </Text>
-      <Icon icon={ArrowRight} color="onSurfaceVariant" size={14} />
-      <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.3} style={styles.time}>
-        {newStartText}
-      </Text>
-    </View>
-  );
-}
-
 export function RunningLateSheet({ day, onClose }: DaySheetProps): ReactNode {
+  const now = useNow();
   const [shiftMinutes, setShiftMinutes] = useState(15);
+  const [isFixedEndSelected, setIsFixedEndSelected] = useState(false);
   const [shiftRemainingOccurrences] = useShiftRemainingOccurrencesMutation();
   const reportChange = useUndoToast();
-  const { shiftedBlocks, error } = planShift(day.blocks, useNow(), shiftMinutes);
+
+  const isFixedEndOffered = requiresFixedEnd(day.blocks, now, shiftMinutes);
+  const request = { shiftMinutes, isLastEndFixed: isFixedEndOffered && isFixedEndSelected };
+  const { shiftedBlocks, error } = planShift(day.blocks, now, request);
   const countText = formatCount(shiftedBlocks.length, 'block');
 
   const submitShift = useSubmitOnce(async () => {
     onClose();
     await reportChange(
-      shiftRemainingOccurrences(shiftMinutes),
+      shiftRemainingOccurrences(request),
       () => `Moved ${countText} ${shiftMinutes} min later.`,
     );
     return true;
+  });
+
+  const previewRows = day.blocks.flatMap((block) => {
+    const shiftedBlock = shiftedBlocks.find(({ id }) => id === block.id);
+    if (!shiftedBlock) return [];
+    return <ShiftPreviewRow key={block.id} block={block} newStartMin={shiftedBlock.startMin} />;
   });
 
   return (
@@ -91,13 +58,17 @@ export function RunningLateSheet({ day, onClose }: DaySheetProps): ReactNode {
         onChange={setShiftMinutes}
       />
       <ScrollView tabIndex={0}>
-        <ListSection>
-          {shiftedBlocks.map((block) => (
-            <PreviewRow key={block.id} block={block} shiftMinutes={shiftMinutes} />
-          ))}
-        </ListSection>
+        <ListSection>{previewRows}</ListSection>
       </ScrollView>
       {error && <FieldError message={getErrorMessage(error)} />}
+      {isFixedEndOffered && (
+        <SwitchRow
+          label="Finish the day on time"
+          description="The last block keeps its end, and shortens if it must"
+          value={isFixedEndSelected}
+          onChange={setIsFixedEndSelected}
+        />
+      )}
       <Button
         label={`Move ${countText}`}
         disabled={error !== null || shiftedBlocks.length === 0}
@@ -106,9 +77,3 @@ export function RunningLateSheet({ day, onClose }: DaySheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE },
-  name: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
-});

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '@/components/Text';
@@ -17,62 +18,55 @@ interface DragFeedbackProps extends ScrollState {
   drag: BlockDrag;
 }
 
+interface Snap {
+  range: TimeRange;
+  pointerY: number;
+}
+
 function EdgeScroller({ drag, ...scrollState }: DragFeedbackProps): null {
   useEdgeScroll(drag.pointer, scrollState);
   return null;
 }
 
-/** The only component that renders during a drag, once for each snap. */
-function SnapFeedback(props: DragFeedbackProps): ReactNode {
+/**
+ * During a drag: the times above the pointer, a haptic tick for each snap, and edge scrolling. It is
+ * the only component that renders then, once for each snap, and nothing is redrawn between snaps.
+ */
+export function DragFeedback(props: DragFeedbackProps): ReactNode {
+  const styles = useStyles();
   const { haptics } = useServices();
   const clockFormat = useSetting('clockFormat');
-  const { isActive, range } = props.drag;
-  const [snappedRange, setSnappedRange] = useState<TimeRange | null>(null);
+  const { isActive, range, pointer } = props.drag;
+  const [snap, setSnap] = useState<Snap | null>(null);
 
-  function handleSnap(nextRange: TimeRange | null): void {
-    if (nextRange) haptics.playFeedback('selection');
-    setSnappedRange(nextRange);
+  function handleSnap(nextSnap: Snap | null): void {
+    if (nextSnap) haptics.playFeedback('selection');
+    setSnap(nextSnap);
   }
 
   useAnimatedReaction(
     () => (isActive.get() ? range.get() : null),
     (currentRange, previousRange) => {
-      if (currentRange !== previousRange) scheduleOnRN(handleSnap, currentRange);
+      if (currentRange === previousRange) return;
+      scheduleOnRN(handleSnap, currentRange && { range: currentRange, pointerY: pointer.get().y });
     },
   );
 
-  if (!snappedRange) return null;
-  const durationText = formatDuration(snappedRange.endMin - snappedRange.startMin);
+  if (!snap) return null;
+  const durationText = formatDuration(snap.range.endMin - snap.range.startMin);
   return (
-    <>
+    <View style={[styles.label, { top: snap.pointerY - LABEL_OFFSET }]}>
       <EdgeScroller {...props} />
       <Text variant="captionStrong" color="inverseOnSurface">
-        {`${formatTimeRange(snappedRange, clockFormat)} · ${durationText}`}
+        {`${formatTimeRange(snap.range, clockFormat)} · ${durationText}`}
       </Text>
-    </>
-  );
-}
-
-/** During a drag: the times above the pointer, a haptic tick for each snap, and edge scrolling. */
-export function DragFeedback(props: DragFeedbackProps): ReactNode {
-  const styles = useStyles();
-  const { isActive, pointer } = props.drag;
-  const positionStyle = useAnimatedStyle(() => ({
-    opacity: isActive.get() ? 1 : 0,
-    transform: [{ translateY: pointer.get().y - LABEL_OFFSET }],
-  }));
-
-  return (
-    <Animated.View style={[styles.label, positionStyle]}>
-      <SnapFeedback {...props} />
-    </Animated.View>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   label: {
     position: 'absolute',
-    top: 0,
     alignSelf: 'center',
     paddingHorizontal: 14,
     paddingVertical: 8,

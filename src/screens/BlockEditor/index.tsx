@@ -8,9 +8,9 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { useToast } from '@/components/Toast';
-import { getWeekRange } from '@/lib/date/localDate';
 import { isValidTimeRange, NEW_BLOCK_DEFAULTS } from '@/lib/schedule/blockInput';
 import { suggestTimeRange } from '@/lib/schedule/freeSlots';
+import { getTimetableRange } from '@/lib/schedule/timetableRange';
 import { useGetEditedBlockQuery, useGetScheduleQuery } from '@/store/endpoints/schedule';
 import { useNow, useSetting, useToday } from '@/store/hooks';
 
@@ -32,7 +32,7 @@ function NewBlockEditor({ parameters }: { parameters: EditorParameters }): React
   const { taskName, startMin, endMin } = parameters;
   const blockApps = useSetting('blockerEnabled');
   const date = parameters.date > today ? parameters.date : today;
-  const query = useGetScheduleQuery(getWeekRange(date, useSetting('weekStart')));
+  const query = useGetScheduleQuery(getTimetableRange(date, useSetting('weekStart')));
   if (!query.data) {
     return (
       <FallbackLayout>

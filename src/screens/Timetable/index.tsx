@@ -4,7 +4,8 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { formatDate, getRelativeDayName } from '@/lib/date/format';
-import { getWeekRange } from '@/lib/date/localDate';
+import { getWeekRange, listDates } from '@/lib/date/localDate';
+import { getTimetableRange } from '@/lib/schedule/timetableRange';
 import { useGetScheduleQuery } from '@/store/endpoints/schedule';
 import { useSetting, useToday } from '@/store/hooks';
 
@@ -22,18 +23,18 @@ import type { TimetableDay } from './types';
 export function TimetableScreen(): ReactNode {
   const today = useToday();
   const [date, selectDate] = useSelectedDate();
-  // One query serves the week strip and all seven days, so most day changes need no read.
-  const weekRange = getWeekRange(date, useSetting('weekStart'));
-  const weekQuery = useGetScheduleQuery(weekRange);
-  const week = weekQuery.currentData;
+  const weekStart = useSetting('weekStart');
+  const query = useGetScheduleQuery(getTimetableRange(date, weekStart));
+  // While another week loads, `data` holds the previous result, which may include `date`.
+  const schedule = query.data;
 
   const day: TimetableDay = {
     date,
-    blocks: week?.blocks.filter((block) => block.date === date) ?? [],
-    isLoaded: week !== undefined,
+    blocks: schedule?.blocks.filter((block) => block.date === date) ?? [],
+    isLoaded: schedule !== undefined && listDates(schedule.range).includes(date),
     isToday: date === today,
     isPast: date < today,
-    isDayOff: week?.dayOffDates.includes(date) ?? false,
+    isDayOff: schedule?.dayOffDates.includes(date) ?? false,
   };
 
   return (
@@ -44,14 +45,14 @@ export function TimetableScreen(): ReactNode {
       </TabHeader>
       <DateSwitcher
         date={date}
-        weekRange={weekRange}
-        weekBlocks={week?.blocks}
+        weekRange={getWeekRange(date, weekStart)}
+        weekBlocks={schedule?.blocks}
         onSelectDate={selectDate}
       />
       <NotificationBanner />
       {day.isToday && <LateCheckInBanner />}
       {day.isDayOff && <DayOffCard day={day} />}
-      {weekQuery.isError ? <QueryFallback query={weekQuery} /> : <DayGrid day={day} />}
+      {query.isError ? <QueryFallback query={query} /> : <DayGrid day={day} />}
       <FloatingControls day={day} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { getChallengeSummary } from '@/lib/challenges/challengeSummary';
 
 import { api, createReadFn } from '../api';
 
-export const { useGetChallengeSummaryQuery, useGetChallengeDayQuery } = api.injectEndpoints({
+export const challengesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getChallengeSummary: build.query({
       queryFn: createReadFn(getChallengeSummary),
@@ -15,3 +15,5 @@ export const { useGetChallengeSummaryQuery, useGetChallengeDayQuery } = api.inje
     }),
   }),
 });
+
+export const { useGetChallengeSummaryQuery, useGetChallengeDayQuery } = challengesApi;

@@ -13,6 +13,7 @@ export const scheduleApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSchedule: build.query({
       queryFn: createReadFn(async (executor, range: DateRange) => ({
+        range,
         blocks: await listScheduledBlocks(executor, range),
         dayOffDates: await listDayOffDates(executor, range),
       })),

@@ -1,14 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { TabBar } from '@/components/TabBar';
 
 export default function TabsLayout(): ReactNode {
+  // Goals is cheap to keep current, so it mounts before its first visit, but after the Timetable.
+  const isFirstRender = useDeferredValue(false, true);
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
-      {/* Goals is cheap to keep current, so it is ready before its first visit. */}
-      <Tabs.Screen name="goals" options={{ lazy: false }} />
+      <Tabs.Screen name="goals" options={{ lazy: isFirstRender }} />
     </Tabs>
   );
 }

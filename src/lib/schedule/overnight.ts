@@ -2,7 +2,7 @@ import { addDays, DAYS_PER_WEEK } from '@/lib/date/localDate';
 import { MINUTES_PER_DAY, type TimeRange } from '@/lib/date/localTime';
 
 import type { BlockInput } from './blockInput';
-import { listWeekdays } from './recurrence';
+import { listRuleWeekdays } from './recurrence';
 
 export function isOvernight({ startMin, endMin }: TimeRange): boolean {
   return endMin < startMin;
@@ -18,7 +18,7 @@ function moveToNextDay(input: BlockInput): BlockInput {
     date: addDays(input.date, 1),
     endDate: input.endDate && addDays(input.endDate, 1),
     recurrence: input.recurrence === 'weekdays' ? 'custom' : input.recurrence,
-    weekdays: listWeekdays(input).map(getNextWeekday),
+    weekdays: listRuleWeekdays(input).map(getNextWeekday),
   };
 }
 

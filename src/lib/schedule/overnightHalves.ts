@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY } from '@/lib/date/localTime';
 import type { SqlExecutor } from '@/services/Database';
 
 import { getNextWeekday, isOvernight } from './overnight';
-import { listWeekdays, parseOccurrenceId } from './recurrence';
+import { listRuleWeekdays, parseOccurrenceId } from './recurrence';
 import { listScheduledBlocks } from './scheduledBlocks';
 import { selectTemplates } from './sql';
 import type { BlockOccurrence, ScheduledBlock } from './types';
@@ -17,7 +17,7 @@ async function listSeriesWeekdays(
   { templateId }: BlockOccurrence,
 ): Promise<number[]> {
   const templates = await selectTemplates(executor, 'WHERE id = ?', [templateId]);
-  return templates.flatMap(listWeekdays);
+  return templates.flatMap(listRuleWeekdays);
 }
 
 /** A series that recurs on days other than those after `firstHalf`'s is a block of its own. */

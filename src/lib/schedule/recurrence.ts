@@ -24,14 +24,14 @@ export function parseOccurrenceId(occurrenceId: string): { seriesId: string; dat
   return { date: occurrenceId.slice(0, 10), seriesId: occurrenceId.slice(11) };
 }
 
-export function listWeekdays(rule: Pick<RecurrenceRule, 'recurrence' | 'weekdays'>): number[] {
+export function listRuleWeekdays(rule: Pick<RecurrenceRule, 'recurrence' | 'weekdays'>): number[] {
   return rule.recurrence === 'custom' ? rule.weekdays : PRESET_WEEKDAYS[rule.recurrence];
 }
 
 function matchesDate(rule: RecurrenceRule, date: LocalDate): boolean {
   if (date < rule.startDate || (rule.endDate !== null && date > rule.endDate)) return false;
   if (rule.recurrence === 'none') return date === rule.startDate;
-  return listWeekdays(rule).includes(getWeekday(date));
+  return listRuleWeekdays(rule).includes(getWeekday(date));
 }
 
 export function findFirstMatchingDate(rule: RecurrenceRule): LocalDate | undefined {

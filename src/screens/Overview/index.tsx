@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '@/components/QueryFallback';
+import { RecyclingList } from '@/components/RecyclingList';
 import { Screen } from '@/components/Screen';
 import { useTabBarInset } from '@/components/TabBar';
 import { TabHeader } from '@/components/TabHeader';
@@ -38,7 +38,7 @@ export function OverviewScreen(): ReactNode {
       <TabHeader title="Overview">
         <JournalButton />
       </TabHeader>
-      <FlashList
+      <RecyclingList
         data={checkIns}
         numColumns={MOSAIC_COLUMN_COUNT}
         renderItem={({ item, index }) => (

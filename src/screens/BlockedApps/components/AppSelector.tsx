@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/navigation';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useBottomInset } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
@@ -50,7 +50,7 @@ export function AppSelector({ apps }: { apps: InstalledApp[] }): ReactNode {
       <View style={styles.search}>
         <SearchField label="Search apps" value={searchText} onChangeText={setSearchText} />
       </View>
-      <FlashList
+      <RecyclingList
         data={filterAppsByLabel(sortedApps, searchText)}
         renderItem={({ item }) => (
           <AppRow app={item} isSelected={tokens.includes(item.token)} onToggle={toggleApp} />

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { ProgressBar } from '@/components/ProgressBar';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useTabBarInset } from '@/components/TabBar';
 import { Text } from '@/components/Text';
 import { ITEM_DEFS, RARITIES, type Rarity } from '@/lib/rewards/catalogue';
@@ -55,7 +55,7 @@ export function ItemGrid({ ownedItems, initialItemId }: ItemGridProps): ReactNod
           ))}
         </ChipRow>
       </View>
-      <FlashList
+      <RecyclingList
         // The key resets the scroll offset when the filter changes.
         key={rarityFilter}
         data={items}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckInRow } from '@/components/CheckInRow';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/QueryFallback';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useBottomInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { GoalDetail } from '@/lib/goals/types';
@@ -26,7 +26,7 @@ export function CheckInList({
   const paddingBottom = useBottomInset();
 
   return (
-    <FlashList
+    <RecyclingList
       data={data?.pages.flat()}
       renderItem={({ item }) => (
         <View style={styles.row}>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CheckInRow } from '@/components/CheckInRow';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback } from '@/components/QueryFallback';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useBottomInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
@@ -52,7 +53,7 @@ export function JournalList({ filter, onClearFilter }: JournalListProps): ReactN
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={checkIns}
       renderItem={renderRow}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { RecyclingList } from '@/components/RecyclingList';
 import { useBottomInset } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { filterTasksByName } from '@/lib/tasks/names';
@@ -28,7 +28,7 @@ export function TaskList({ tasks }: { tasks: TaskSummary[] }): ReactNode {
           <SearchField label="Search tasks" value={searchText} onChangeText={setSearchText} />
         </View>
       )}
-      <FlashList
+      <RecyclingList
         data={filterTasksByName(tasks, searchText)}
         renderItem={({ item }) => <TaskRow task={item} />}
         ListEmptyComponent={

@@ -73,8 +73,7 @@ function formatAddBlockStep(
   return isElapsed ? 'Already did one? Add it and check in now.' : 'Plan a task, then check in.';
 }
 
-function formatUnreachableStep({ challenge, day }: ChallengeTextContext): string {
-  if (day.isDayOff) return 'Today is a day off.';
+function formatUnreachableStep({ challenge }: ChallengeTextContext): string {
   return challenge.type === 'early_task'
     ? 'Out of reach today. You can change the cut-off in Settings.'
     : 'Out of reach today.';

@@ -11,6 +11,7 @@ import { GUTTER } from '@/theme';
 
 import { BoxReveal } from './components/BoxReveal';
 import { ChallengeCard } from './components/ChallengeCard';
+import { DayOffNotice } from './components/DayOffNotice';
 import { RewardSection } from './components/RewardSection';
 
 export function ChallengesScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function ChallengesScreen(): ReactNode {
           <StackHeader title="Challenges" />
           {day ? (
             <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+              {day.isDayOff && <DayOffNotice />}
               {day.challenges.map((challenge) => (
                 <ChallengeCard key={challenge.id} challenge={challenge} day={day} />
               ))}

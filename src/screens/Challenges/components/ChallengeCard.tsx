@@ -62,7 +62,7 @@ export function ChallengeCard({ challenge, day }: ChallengeCardProps): ReactNode
           <ProgressBar label={title} progress={challenge.progress / challenge.target} />
         </View>
       </View>
-      {step && (
+      {step && !day.isDayOff && (
         <NextStepRow step={step} date={challenge.date} text={formatNextStep(textContext, step)} />
       )}
     </Card>

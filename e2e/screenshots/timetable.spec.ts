@@ -102,6 +102,8 @@ test('day menu', async ({ page }) => {
   await captureState(page, 'day-running-late');
   await page.getByRole('radio', { name: '60 min' }).tap();
   await captureState(page, 'day-running-late-refused');
+  await page.getByRole('switch', { name: 'Finish the day on time' }).tap();
+  await captureState(page, 'day-running-late-fixed-end');
   await getButton(page, 'Close').tap();
 
   await openDayMenuItem(page, 'Copy day');

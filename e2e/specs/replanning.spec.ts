@@ -39,6 +39,14 @@ test('shifts the other blocks when the last one ends at midnight', async ({ page
   await expect(getBlock(page, 'Study, 09:15 to 10:15')).toBeVisible();
 });
 
+test('does not offer the copied date as a target', async ({ page }) => {
+  await createBlock(page);
+
+  await openDayMenuItem(page, 'Copy day');
+
+  await expect(page.getByRole('checkbox', { name: 'Monday 1 February' })).toBeDisabled();
+});
+
 test('copies today to tomorrow in three taps', async ({ page }) => {
   await createBlock(page);
 

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDate } from '@/lib/date/format';
 import {
@@ -28,6 +28,7 @@ import { WeekdayInitials } from './WeekdayInitials';
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
 
 const FUTURE_MONTH_COUNT = 24;
+const FULL_MONTH_NAME_MIN_WIDTH = 350;
 
 const BACKWARD_BUTTONS = [
   { label: 'Previous year', icon: ChevronsLeft, monthOffset: -12 },
@@ -46,6 +47,7 @@ interface CalendarProps {
   isMultiSelect?: boolean;
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  disabledDate?: LocalDate;
 }
 
 /** A month grid whose cells report their full date and selection to screen readers. */
@@ -56,8 +58,10 @@ export function Calendar({
   isMultiSelect = false,
   minDate = '1970-01-01',
   maxDate,
+  disabledDate,
 }: CalendarProps): ReactNode {
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < FULL_MONTH_NAME_MIN_WIDTH;
   const lastDate = maxDate ?? addDays(getMonthStart(today, FUTURE_MONTH_COUNT + 1), -1);
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
   const { startDate } = getWeekRange(monthStart, useSetting('weekStart'));
@@ -90,7 +94,7 @@ export function Calendar({
         role={isMultiSelect ? 'checkbox' : 'radio'}
         isSelected={isDateSelected(date)}
         isToday={date === today}
-        disabled={date < minDate || date > lastDate}
+        disabled={date < minDate || date > lastDate || date === disabledDate}
         onPress={onDatePress}
       />
     );
@@ -107,7 +111,7 @@ export function Calendar({
           maxFontSizeMultiplier={1.4}
           style={styles.month}
         >
-          {formatDate(monthStart, 'monthAndYear')}
+          {formatDate(monthStart, isNarrow ? 'shortMonthAndYear' : 'monthAndYear')}
         </Text>
         {FORWARD_BUTTONS.map(renderNavigationButton)}
       </View>

@@ -21,6 +21,7 @@ const DATE_PATTERNS = {
   weekday: 'EEEE',
   month: 'MMM',
   monthAndYear: 'MMMM yyyy',
+  shortMonthAndYear: 'MMM yyyy',
 };
 
 const RELATIVE_DAY_NAMES: Partial<Record<number, string>> = {

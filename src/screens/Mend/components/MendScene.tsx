@@ -14,10 +14,10 @@ import { GlazedBead, ShadedPath } from './GlazedBead';
 import { GoldSeams, NEXT_LINK, PREVIOUS_LINK } from './GoldSeams';
 import { SceneLayer } from './SceneLayer';
 
-const MIN_WIDTH = 220;
+const MIN_WIDTH = 180;
 const MAX_WIDTH = 440;
-/** The window height that the scene leaves to the text, the card and the button. */
-const RESERVED_HEIGHT = 400;
+/** The window height that the scene leaves to the text, the card, the toast and the button. */
+const RESERVED_HEIGHT = 450;
 /** How far each shard starts from its joined position, in points. */
 const SHARD_OFFSET = 13;
 

@@ -46,6 +46,7 @@ export function CopyDaySheet({ day, onClose }: DaySheetProps): ReactNode {
           isMultiSelect
           initialDate={defaultDate}
           minDate={today}
+          disabledDate={day.date}
           isDateSelected={(date) => targetDates.includes(date)}
           onDatePress={(date) => setTargetDates(xor(targetDates, [date]))}
         />

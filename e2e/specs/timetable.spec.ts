@@ -6,6 +6,7 @@ import {
   dragByMinutes,
   getBlock,
   getBlockPoints,
+  getBox,
   getHourPoint,
   moveByMinutes,
   saveWithName,
@@ -165,4 +166,16 @@ test.describe('on the day that New York starts daylight-saving time', () => {
       { startMin: 780 },
     ]);
   });
+});
+
+test('scrolls a selected block clear of the action bar', async ({ page }) => {
+  await openApp(page);
+  await createBlock(page, { startMin: 675, endMin: 705 });
+
+  await getBlock(page, 'Study').tap();
+
+  const barBox = await getBox(page.getByRole('toolbar'));
+  await expect
+    .poll(async () => (await getBlockPoints(getBlock(page, 'Study'))).endHandle.y)
+    .toBeLessThan(barBox.y);
 });

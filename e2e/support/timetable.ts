@@ -44,7 +44,7 @@ export function getBlock(page: Page, namePrefix: string) {
   return page.getByRole('button', { name: new RegExp(`^${namePrefix}`) });
 }
 
-async function getBox(locator: Locator) {
+export async function getBox(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} has no bounding box`);
   return box;

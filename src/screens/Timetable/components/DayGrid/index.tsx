@@ -13,6 +13,7 @@ import { useBlockDrag } from '../../hooks/useBlockDrag';
 import { useCreateGesture } from '../../hooks/useCreateGesture';
 import { useGridScroll } from '../../hooks/useGridScroll';
 import { useMoveBlock } from '../../hooks/useMoveBlock';
+import { useSelectionScroll } from '../../hooks/useSelectionScroll';
 import type { TimetableDay } from '../../types';
 import { StaticBlock } from '../Block';
 import { DraggableBlock } from '../Block/DraggableBlock';
@@ -24,12 +25,15 @@ import { HourLines } from './HourLines';
 import { NowLine } from './NowLine';
 
 export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
-  const { scrollRef, scrollOffset, visibleHeight, handleScroll, handleLayout } = useGridScroll(day);
+  const { handleScroll, handleLayout, ...scrollState } = useGridScroll(day);
+  const { scrollRef, scrollOffset, visibleHeight } = scrollState;
   const drag = useBlockDrag(scrollRef, scrollOffset);
   const createGesture = useCreateGesture(day, drag);
   const [scrollGesture] = useState(() => Gesture.Native());
   const moveBlock = useMoveBlock();
   const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
+  const selectedBlock = day.blocks.find((block) => block.id === selectedId);
+  useSelectionScroll(selectedBlock, scrollState);
   const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
 
   function renderBlock(block: ScheduledBlock): ReactNode {
@@ -69,12 +73,7 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
       {day.isLoaded && day.blocks.length === 0 && !day.isDayOff && (
         <EmptyDayCard isPast={day.isPast} drag={drag} visibleHeight={visibleHeight} />
       )}
-      <DragFeedback
-        drag={drag}
-        scrollRef={scrollRef}
-        scrollOffset={scrollOffset}
-        visibleHeight={visibleHeight}
-      />
+      <DragFeedback drag={drag} {...scrollState} />
     </View>
   );
 }

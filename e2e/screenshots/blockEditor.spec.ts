@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState';
-import { createBlock } from '../support/devControls';
+import { createBlock, createCheckIn } from '../support/devControls';
 import { getButton, openApp, test } from '../support/fixtures';
 import { getBlock, saveWithName, selectTime } from '../support/timetable';
 
@@ -45,6 +45,16 @@ test('save prompts', async ({ page }) => {
   await getButton(page, 'This and future').tap();
   await getButton(page, 'Skip those days').waitFor();
   await captureState(page, 'editor-skip-days');
+});
+
+test('done block', async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T09:10' });
+  await createBlock(page);
+  await createCheckIn(page, 'Study', '2027-02-01');
+  await getBlock(page, 'Study, 09:00 to 10:00, done').tap();
+  await getButton(page, 'Edit block').tap();
+  await getButton(page, 'Save').waitFor();
+  await captureState(page, 'editor-done');
 });
 
 test('deleted block', async ({ page }) => {

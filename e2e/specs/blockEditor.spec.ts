@@ -1,6 +1,12 @@
-import { createBlock, getRows } from '../support/devControls';
+import { createBlock, createCheckIn, getRows } from '../support/devControls';
 import { expect, getButton, openApp, test } from '../support/fixtures';
-import { getBlock, saveWithName, selectCalendarDate, selectTime } from '../support/timetable';
+import {
+  getBlock,
+  getBox,
+  saveWithName,
+  selectCalendarDate,
+  selectTime,
+} from '../support/timetable';
 
 test('shows a weekday series on Monday and not on Saturday', async ({ page }) => {
   await openApp(page);
@@ -54,6 +60,34 @@ test('saves one row and navigates once on a double tap', async ({ page }) => {
 
   await expect(getBlock(page, 'Study')).toBeVisible();
   expect(await getRows(page, 'SELECT id FROM BlockOccurrence')).toHaveLength(1);
+});
+
+test('stays on the Timetable when a second tap on Save reaches the tab bar', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page);
+  await getButton(page, 'Add block').tap();
+  await page.getByRole('textbox', { name: 'Task name' }).fill('Study');
+  const { x, y, width, height } = await getBox(getButton(page, 'Save'));
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.getByRole('tablist').waitFor();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+
+  await page.clock.resume();
+  await expect(getBlock(page, 'Study')).toBeVisible();
+});
+
+test('offers no name or time field for a done single block', async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T09:10' });
+  await createBlock(page);
+  await createCheckIn(page, 'Study', '2027-02-01');
+  await getBlock(page, 'Study, 09:00 to 10:00, done').tap();
+
+  await getButton(page, 'Edit block').tap();
+
+  await getButton(page, 'Save').waitFor();
+  await expect(page.getByRole('textbox').or(getButton(page, /^Start time/))).toHaveCount(0);
 });
 
 test('asks before discarding a changed form', async ({ page }) => {

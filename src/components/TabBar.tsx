@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Amphora from 'lucide-react-native/icons/amphora';
@@ -19,6 +20,7 @@ import {
   useTheme,
 } from '@/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { PrimaryFill } from './PrimaryFill';
 import { useBottomInset } from './Screen';
@@ -87,6 +89,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { backgroundEnd } = useTheme().colors;
+  const isFocused = useIsFocused();
   const selectedRoute = state.routes[state.index];
 
   function selectTab(routeName: string): void {
@@ -113,6 +116,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           />
         ))}
       </View>
+      {/* The tab bar appears where a closing form's Save button was. */}
+      {isFocused && <DoubleTapGuard />}
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { useServices, useSetting, useToday } from '@/store/hooks';
 
 import { useSaveFlow } from '../hooks/useSaveFlow';
 import { DeleteButton } from './DeleteButton';
+import { DoneBlockFields } from './DoneBlockFields';
 import { FieldHint } from './FieldHint';
 import { RecurrenceFields } from './RecurrenceFields';
 import { SaveDialog } from './SaveDialog';
@@ -75,6 +76,9 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
     });
   }
 
+  const isDone = block?.status === 'done';
+  // The later days of a series and the second half of an overnight block stay editable.
+  const areFieldsFixed = isDone && !block.isRecurring && !isOvernight(initialInput);
   const fieldProps = { input, invalidFields, onChange: updateInput };
   return (
     <>
@@ -97,20 +101,26 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
           </>
         }
       >
-        {block?.status === 'done' && (
+        {isDone && (
           <FieldHint
             text={`You have checked in, so this block keeps its task and times.${block.isRecurring ? ' Later days can still change.' : ''}`}
           />
         )}
-        <SegmentedControl
-          label="Kind"
-          options={KIND_OPTIONS}
-          value={input.kind}
-          onChange={(kind) => updateInput({ kind })}
-        />
-        <TaskFields {...fieldProps} isNewBlock={!block}>
-          <TimeFields {...fieldProps} isDone={block?.status === 'done'} />
-        </TaskFields>
+        {areFieldsFixed ? (
+          <DoneBlockFields {...fieldProps} block={block} />
+        ) : (
+          <>
+            <SegmentedControl
+              label="Kind"
+              options={KIND_OPTIONS}
+              value={input.kind}
+              onChange={(kind) => updateInput({ kind })}
+            />
+            <TaskFields {...fieldProps} isNewBlock={!block}>
+              <TimeFields {...fieldProps} isDone={isDone} />
+            </TaskFields>
+          </>
+        )}
         <RecurrenceFields {...fieldProps} />
         {input.kind === 'task' && blocker.isSupported() && (
           <ListSection>
@@ -128,12 +138,7 @@ export function BlockForm({ block, ...props }: BlockFormProps): ReactNode {
           </ListSection>
         )}
       </FormLayout>
-      <SaveDialog
-        saveFlow={saveFlow}
-        input={input}
-        initialInput={initialInput}
-        isDone={block?.status === 'done'}
-      />
+      <SaveDialog saveFlow={saveFlow} input={input} initialInput={initialInput} isDone={isDone} />
       {discardDialog}
     </>
   );

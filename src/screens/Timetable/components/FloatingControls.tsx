@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Icon } from '@/components/Icon';
 import { openNewBlock } from '@/components/navigation';
 import { PrimaryFill } from '@/components/PrimaryFill';
@@ -17,7 +18,6 @@ import { createStyleHook, RADIUS } from '@/theme';
 
 import type { TimetableDay } from '../types';
 import { BlockActionBar } from './BlockActionBar';
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Above the tab bar: the selected block's actions, or else the Today and add buttons. */
 export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHasElapsed } from '@/components/useHasElapsed';
+import { useHasElapsed } from './useHasElapsed';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 

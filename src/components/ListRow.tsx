@@ -73,7 +73,15 @@ export function ButtonRow({ value, disabled, onPress, ...rowProps }: ButtonRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 54, paddingVertical: 5 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: 12,
+    minHeight: 54,
+    paddingVertical: 5,
+  },
   text: { flex: 1, paddingVertical: 3 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -28,7 +28,13 @@ export function StackHeader({ title, exitButton = 'back', children }: StackHeade
       <IconButton {...EXIT_BUTTONS[exitButton]} onPress={navigateBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="titleMedium" isCentered numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="titleMedium"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            numberOfLines={2}
+          >
             {title}
           </Text>
         )}

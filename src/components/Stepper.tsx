@@ -1,9 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { LARGE_FONT_SCALE, MIN_TOUCH_SIZE } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -27,6 +27,7 @@ export function Stepper({
   onChange,
   onValuePress,
 }: StepperProps): ReactNode {
+  const isFontLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const valueElement = (
     <Text
       variant="bodyStrong"
@@ -40,7 +41,7 @@ export function Stepper({
   );
 
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, isFontLarge && styles.fullWidthStepper]}>
       <IconButton
         icon={Minus}
         variant="tonal"
@@ -72,6 +73,8 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -4 },
+  // In a `ListRow`, this moves the stepper below its label.
+  fullWidthStepper: { width: '100%', justifyContent: 'space-between', paddingBottom: 6 },
   value: {
     justifyContent: 'center',
     minWidth: 78,

@@ -76,7 +76,7 @@ function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
         variant={isSelected ? 'captionStrong' : 'small'}
         color={isSelected ? 'primary' : 'onSurfaceVariant'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        allowFontScaling={false}
         style={styles.label}
       >
         {label}

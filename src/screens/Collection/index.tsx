@@ -21,8 +21,11 @@ export function CollectionScreen(): ReactNode {
     <Screen>
       <TabHeader title="Collection">
         {ownedItems && (
-          <Text color="onSurfaceVariant">
-            <Text variant="bodyStrong">{ownedItems.length}</Text> of {ITEM_DEFS.length}
+          <Text color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+              {ownedItems.length}
+            </Text>{' '}
+            of {ITEM_DEFS.length}
           </Text>
         )}
       </TabHeader>

@@ -63,6 +63,7 @@ export function ItemTile({ item, ownedItem, artSize }: ItemTileProps): ReactNode
         variant={ownedItem ? 'captionStrong' : 'small'}
         color={ownedItem ? 'onSurface' : 'onSurfaceVariant'}
         isCentered
+        maxFontSizeMultiplier={1.6}
         style={styles.name}
       >
         {name}

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 14 },
   figure: { flexGrow: 1 },
   halfWidthFigure: { flexBasis: '40%' },
 });

@@ -110,6 +110,12 @@ const useStyles = createStyleHook(({ shadows }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 10 },
   expanded: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  mainAction: { flex: 1, paddingHorizontal: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 6,
+  },
+  mainAction: { flexGrow: 1, paddingHorizontal: 8 },
 }));

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
@@ -50,25 +50,25 @@ export function RunningLateSheet({ day, onClose }: DaySheetProps): ReactNode {
 
   return (
     <Sheet title="Running late" onClose={onClose}>
-      <Text color="onSurfaceVariant">It happens. Move what’s left, for today only.</Text>
-      <SegmentedControl
-        label="Delay"
-        options={SHIFT_OPTIONS}
-        value={shiftMinutes}
-        onChange={setShiftMinutes}
-      />
-      <ScrollView tabIndex={0}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text color="onSurfaceVariant">It happens. Move what’s left, for today only.</Text>
+        <SegmentedControl
+          label="Delay"
+          options={SHIFT_OPTIONS}
+          value={shiftMinutes}
+          onChange={setShiftMinutes}
+        />
+        {error && <FieldError message={getErrorMessage(error)} />}
+        {isFixedEndOffered && (
+          <SwitchRow
+            label="Finish the day on time"
+            description="The last block keeps its end, and shortens if it must"
+            value={isFixedEndSelected}
+            onChange={setIsFixedEndSelected}
+          />
+        )}
         <ListSection>{previewRows}</ListSection>
       </ScrollView>
-      {error && <FieldError message={getErrorMessage(error)} />}
-      {isFixedEndOffered && (
-        <SwitchRow
-          label="Finish the day on time"
-          description="The last block keeps its end, and shortens if it must"
-          value={isFixedEndSelected}
-          onChange={setIsFixedEndSelected}
-        />
-      )}
       <Button
         label={`Move ${countText}`}
         disabled={error !== null || shiftedBlocks.length === 0}
@@ -77,3 +77,5 @@ export function RunningLateSheet({ day, onClose }: DaySheetProps): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

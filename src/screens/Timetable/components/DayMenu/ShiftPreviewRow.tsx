@@ -30,7 +30,7 @@ export function ShiftPreviewRow({ block, newStartMin }: ShiftPreviewRowProps): R
       style={styles.row}
     >
       <TaskDot color={block.kind === 'task' ? block.color : colors.outline} size={10} />
-      <Text variant="bodyMedium" numberOfLines={1} style={styles.name}>
+      <Text variant="bodyMedium" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
         {block.taskName}
       </Text>
       <Text

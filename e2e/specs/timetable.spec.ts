@@ -179,3 +179,13 @@ test('scrolls a selected block clear of the action bar', async ({ page }) => {
     .poll(async () => (await getBlockPoints(getBlock(page, 'Study'))).endHandle.y)
     .toBeLessThan(barBox.y);
 });
+
+test("shows the next day's blocks beyond the viewport", async ({ page }) => {
+  await openApp(page, { now: '2027-02-01T23:00' });
+  await createBlock(page, { recurrence: 'daily' });
+  await createBlock(page, { taskName: 'Read', startMin: 1200, endMin: 1260, recurrence: 'daily' });
+
+  await getButton(page, 'Next day').tap();
+
+  await expect(getBlock(page, 'Read, 20:00 to 21:00, planned')).toBeVisible();
+});

@@ -80,7 +80,7 @@ export function StatusDetails({
 
 /** The streak and app lock of the task block that is running, checked in or not. */
 export function RunningDetails({ block, ...style }: DetailsProps): ReactNode {
-  const { data: streakLength = 0 } = useGetStreakLengthQuery({
+  const { currentData: streakLength = 0 } = useGetStreakLengthQuery({
     taskId: block.taskId,
     date: block.date,
   });

@@ -10,7 +10,7 @@ import { useNow } from '@/store/hooks';
 import { applyOpacity, RADIUS, useTheme } from '@/theme';
 import type { Palette } from '@/theme/palettes';
 
-import { BLOCK_CONTENT_MAX_HEIGHT, getBlockFrame } from '../../geometry';
+import { BLOCK_COLUMN, BLOCK_CONTENT_MAX_HEIGHT, getBlockFrame } from '../../geometry';
 import { useBlockInteractions } from '../../hooks/useBlockInteractions';
 import type { MoveBlock } from '../../hooks/useMoveBlock';
 import { BlockText } from './BlockText';
@@ -84,7 +84,17 @@ export function BlockContent({
   );
 }
 
+export function StaticBlock(props: BlockProps): ReactNode {
+  const backgroundColor = useTheme().colors.background;
+  return (
+    <View style={[styles.frame, getBlockFrame(props.block), { backgroundColor }]}>
+      <BlockContent {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  frame: { ...BLOCK_COLUMN, borderRadius: RADIUS.block },
   surface: { flex: 1, borderWidth: 1, borderRadius: RADIUS.block },
   target: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, flexDirection: 'row', maxHeight: BLOCK_CONTENT_MAX_HEIGHT },

@@ -5,7 +5,6 @@ import Animated from 'react-native-reanimated';
 
 import { useTabBarInset } from '@/components/TabBar';
 import { doRangesOverlap } from '@/lib/schedule/overlap';
-import { parseOccurrenceId } from '@/lib/schedule/recurrence';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useAppSelector } from '@/store/hooks';
 
@@ -14,12 +13,12 @@ import { useBlockDrag } from '../../hooks/useBlockDrag';
 import { useCreateGesture } from '../../hooks/useCreateGesture';
 import { useGridScroll } from '../../hooks/useGridScroll';
 import { useMoveBlock } from '../../hooks/useMoveBlock';
+import { useRenderedRange } from '../../hooks/useRenderedRange';
 import { useSelectionScroll } from '../../hooks/useSelectionScroll';
-import { useUrgentRange } from '../../hooks/useUrgentRange';
 import type { TimetableDay } from '../../types';
+import { StaticBlock } from '../Block';
 import { DraggableBlock } from '../Block/DraggableBlock';
 import { PastBlock } from '../Block/PastBlock';
-import { StaticBlock } from '../Block/StaticBlock';
 import { DragFeedback } from './DragFeedback';
 import { DragOutline } from './DragOutline';
 import { EmptyDayCard } from './EmptyDayCard';
@@ -37,17 +36,17 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
   const selectedBlock = day.blocks.find((block) => block.id === selectedId);
   useSelectionScroll(selectedBlock, scrollState);
   const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
-  const urgentRange = useUrgentRange(day);
+  const renderedRange = useRenderedRange(day);
 
-  function renderBlock(block: ScheduledBlock): ReactNode {
-    // Keyed by series, a recurring block keeps its views from one date to the next.
-    const key = parseOccurrenceId(block.id).seriesId;
+  function renderBlock(block: ScheduledBlock, index: number): ReactNode {
+    if (!doRangesOverlap(block, renderedRange)) return null;
     const props = { block, moveBlock, scrollOffset };
     if (block.id !== selectedId || block.status === 'done') {
-      return <StaticBlock key={key} {...props} isDeferred={!doRangesOverlap(block, urgentRange)} />;
+      // Keyed by index, the views of one date's blocks are reused for the next date's.
+      return <StaticBlock key={index} {...props} />;
     }
-    if (day.isPast) return <PastBlock key={key} {...props} scrollGesture={scrollGesture} />;
-    return <DraggableBlock key={key} {...props} scrollGesture={scrollGesture} drag={drag} />;
+    if (day.isPast) return <PastBlock key={block.id} {...props} scrollGesture={scrollGesture} />;
+    return <DraggableBlock key={block.id} {...props} scrollGesture={scrollGesture} drag={drag} />;
   }
 
   return (

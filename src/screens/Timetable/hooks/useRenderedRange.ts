@@ -14,10 +14,10 @@ import type { TimetableDay } from '../types';
 const VIEWPORT_MINUTES = 7 * MINUTES_PER_HOUR;
 
 /**
- * Returns the times whose blocks must render at once. In a day's first frame, these are the times
- * that `useGridScroll` can bring into view; afterwards, the whole day.
+ * Returns the times whose blocks are rendered: in a day's first frame, only those that
+ * `useGridScroll` can bring into view; afterwards, the whole day.
  */
-export function useUrgentRange({ date, blocks, isLoaded, isToday }: TimetableDay): TimeRange {
+export function useRenderedRange({ date, blocks, isLoaded, isToday }: TimetableDay): TimeRange {
   const nowMin = getMinuteOfDay(useNow());
   const renderedDate = useDeferredValue(isLoaded ? date : null, null);
 

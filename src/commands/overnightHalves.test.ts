@@ -21,6 +21,10 @@ const TUESDAY = '2027-02-02';
 const WEDNESDAY = '2027-02-03';
 const FIRST_HALF = 'Shift 22:00–24:00';
 const SECOND_HALF = 'Shift 00:00–06:00';
+const CONSECUTIVE_DATES = [
+  ['within', TUESDAY, WEDNESDAY],
+  ['beyond', '2027-06-01', '2027-06-02'],
+];
 let services: TestServices;
 
 beforeEach(async () => {
@@ -35,16 +39,18 @@ function listSummariesByDate(...dates) {
   return Promise.all(dates.map((date) => listBlockSummaries(services, date)));
 }
 
-describe('a daily 22:00–06:00 block', () => {
-  beforeEach(async () => {
-    const input = buildBlockInput({
-      taskName: 'Shift',
-      startMin: 1320,
-      endMin: 360,
-      recurrence: 'daily',
-    });
-    await saveBlock(services, { input, splitOvernight: true });
+function createDailyShift() {
+  const input = buildBlockInput({
+    taskName: 'Shift',
+    startMin: 1320,
+    endMin: 360,
+    recurrence: 'daily',
   });
+  return saveBlock(services, { input, splitOvernight: true });
+}
+
+describe('a daily 22:00–06:00 block', () => {
+  beforeEach(createDailyShift);
 
   describe.each([
     ['first', MONDAY, 1320],
@@ -102,6 +108,34 @@ describe('a daily 22:00–06:00 block', () => {
     expect(await listBlockSummaries(services, TUESDAY)).toEqual(['Shift 00:00–07:00', FIRST_HALF]);
   });
 
+  it('does not restore a second half that an edit removed before the day off', async () => {
+    await editBlock(services, await getBlockId(MONDAY, 1320), 'occurrence', { endMin: 1440 });
+    await cancelDateRange(services, toSingleDateRange(MONDAY));
+
+    await restoreDateRange(services, toSingleDateRange(MONDAY));
+
+    expect(await listBlockSummaries(services, TUESDAY)).toEqual([FIRST_HALF]);
+  });
+
+  it('deletes both series from the night before a day off', async () => {
+    await cancelDateRange(services, toSingleDateRange(TUESDAY));
+
+    await deleteBlock(services, { occurrenceId: await getBlockId(MONDAY, 1320), scope: 'future' });
+
+    expect(await listBlockSummaries(services, '2027-06-01')).toEqual([]);
+  });
+
+  it.each(CONSECUTIVE_DATES)(
+    'does not restore a second half %s the horizon whose first half stays off',
+    async (_, date, nextDate) => {
+      await cancelDateRange(services, { startDate: date, endDate: nextDate });
+
+      await restoreDateRange(services, toSingleDateRange(nextDate));
+
+      expect(await listBlockSummaries(services, nextDate)).toEqual([FIRST_HALF]);
+    },
+  );
+
   describe('after midnight', () => {
     beforeEach(() => setClockTime(services, `${TUESDAY}T01:00`));
 
@@ -114,6 +148,14 @@ describe('a daily 22:00–06:00 block', () => {
       ]);
     });
 
+    it('keeps a later second half cleared through a series edit', async () => {
+      await cancelDateRange(services, toSingleDateRange(WEDNESDAY));
+
+      await editBlock(services, await getBlockId(TUESDAY, 0), 'future', { endMin: 420 });
+
+      expect(await listBlockSummaries(services, '2027-02-04')).toEqual([FIRST_HALF]);
+    });
+
     it('deletes both series from today on', async () => {
       await deleteBlock(services, { occurrenceId: await getBlockId(TUESDAY, 0), scope: 'future' });
 
@@ -121,10 +163,7 @@ describe('a daily 22:00–06:00 block', () => {
     });
   });
 
-  describe.each([
-    ['within', TUESDAY, WEDNESDAY],
-    ['beyond', '2027-06-01', '2027-06-02'],
-  ])('with a day off %s the horizon', (_, date, nextDate) => {
+  describe.each(CONSECUTIVE_DATES)('with a day off %s the horizon', (_, date, nextDate) => {
     beforeEach(() => cancelDateRange(services, toSingleDateRange(date)));
 
     it('clears the second half on the next date', async () => {
@@ -156,6 +195,23 @@ describe('a daily 22:00–06:00 block', () => {
       expect(await listBlockSummaries(services, nextDate)).toEqual([]);
     });
 
+    it('keeps the second half cleared through a series edit', async () => {
+      await editBlock(services, await getBlockId(MONDAY, 1320), 'future', { endMin: 420 });
+
+      expect(await listBlockSummaries(services, nextDate)).toEqual([FIRST_HALF]);
+    });
+
+    it('restores the second half with the times of a later series edit', async () => {
+      await editBlock(services, await getBlockId(MONDAY, 1320), 'future', { endMin: 420 });
+
+      await restoreDateRange(services, toSingleDateRange(date));
+
+      expect(await listBlockSummaries(services, nextDate)).toEqual([
+        'Shift 00:00–07:00',
+        FIRST_HALF,
+      ]);
+    });
+
     it('restores the second half once both of its dates are restored', async () => {
       await cancelDateRange(services, toSingleDateRange(nextDate));
 
@@ -166,6 +222,26 @@ describe('a daily 22:00–06:00 block', () => {
     });
   });
 });
+
+describe.each(CONSECUTIVE_DATES)(
+  'a new series over a day off %s the horizon',
+  (_, date, nextDate) => {
+    beforeEach(async () => {
+      await cancelDateRange(services, toSingleDateRange(date));
+      await createDailyShift();
+    });
+
+    it('has no second half on the next date', async () => {
+      expect(await listBlockSummaries(services, nextDate)).toEqual([FIRST_HALF]);
+    });
+
+    it('gets that second half when the day off is restored', async () => {
+      await restoreDateRange(services, toSingleDateRange(date));
+
+      expect(await listBlockSummaries(services, nextDate)).toEqual([SECOND_HALF, FIRST_HALF]);
+    });
+  },
+);
 
 it.each([
   ['another task', { taskName: 'Sleep' }],
@@ -201,4 +277,11 @@ it('restores the current second half and not one that was deleted earlier', asyn
   await restoreDateRange(services, toSingleDateRange(MONDAY));
 
   expect(await listBlockSummaries(services, TUESDAY)).toEqual([SECOND_HALF]);
+});
+
+it('refuses a series whose second half meets another series after a long run of days off', async () => {
+  await createBlock(services, { date: WEDNESDAY, startMin: 300, endMin: 360, recurrence: 'daily' });
+  await cancelDateRange(services, { startDate: TUESDAY, endDate: '2027-04-01' });
+
+  await expect(createDailyShift()).rejects.toMatchObject({ detail: { code: 'series_overlap' } });
 });

@@ -1,9 +1,11 @@
-import groupBy from 'lodash/groupBy';
+import unionBy from 'lodash/unionBy';
+import uniqBy from 'lodash/uniqBy';
 
-import { addDays, type DateRange } from '@/lib/date/localDate';
+import { addDays, type DateRange, type LocalDate } from '@/lib/date/localDate';
 import { listOccurrences } from '@/lib/schedule/occurrences';
-import { findOverlaps, occupiesTimeSlot } from '@/lib/schedule/overlap';
-import { findOvernightHalves } from '@/lib/schedule/overnightHalves';
+import { findOverlaps } from '@/lib/schedule/overlap';
+import { findPendingSecondHalf } from '@/lib/schedule/overnightHalves';
+import { cancelSecondHalf } from '@/lib/schedule/seriesChanges';
 import {
   isDayOff,
   listDayOffDates,
@@ -19,39 +21,42 @@ import { commitScheduleChange } from './common/commitScheduleChange';
 import { runUndoableChange, type UndoableChange } from './common/runUndoableChange';
 import { assertDateIsEditable } from './common/scheduleGuards';
 
-function restoreOccurrence(occurrence: BlockOccurrence): BlockOccurrence {
-  return { ...occurrence, cancelled: false, cancelledByDayOff: false };
+/** Returns, cancelled, the second half on `date` of a block whose first half stays off. */
+async function cancelLeadingSecondHalf(
+  executor: SqlExecutor,
+  date: LocalDate,
+): Promise<BlockOccurrence[]> {
+  const previousDate = addDays(date, -1);
+  if (!(await isDayOff(executor, previousDate))) return [];
+  const secondHalf = await findPendingSecondHalf(executor, previousDate);
+  return secondHalf?.cancelledByDayOff ? [cancelSecondHalf(secondHalf)] : [];
 }
 
-/** Returns the second halves that `cancelDateRange` deleted, restored, where their time is free. */
+/** Returns, restored, the second halves of the blocks that start in `range`, if their time is free. */
 async function restoreSecondHalves(
   executor: SqlExecutor,
   range: DateRange,
 ): Promise<BlockOccurrence[]> {
+  const nextDate = addDays(range.endDate, 1);
+  const isNextDateOff = await isDayOff(executor, nextDate);
   const occurrences = await listOccurrences(executor, {
-    ...range,
-    endDate: addDays(range.endDate, 1),
+    startDate: addDays(range.startDate, 1),
+    endDate: nextDate,
   });
-  const clearedByDate = groupBy(
-    occurrences.filter((row) => row.cancelledByDayOff),
-    'date',
-  );
-  const candidates = occurrences
-    .filter((row) => !occupiesTimeSlot(row))
-    .map(restoreOccurrence)
-    .filter((row) => findOverlaps([row], occurrences).length === 0);
-  // Reversed, so that the newest of several deleted blocks at 00:00 is found first.
-  const candidatesByDate = groupBy(candidates.reverse(), 'date');
 
-  const secondHalves: BlockOccurrence[] = [];
-  for (const [date, cleared] of Object.entries(clearedByDate)) {
-    const nextDate = addDays(date, 1);
-    const halves = await findOvernightHalves(executor, cleared, candidatesByDate[nextDate] ?? []);
-    if (!halves) continue;
-    const staysOff = nextDate > range.endDate && (await isDayOff(executor, nextDate));
-    secondHalves.push({ ...halves[1], cancelled: staysOff, cancelledByDayOff: staysOff });
-  }
-  return secondHalves;
+  const secondHalves = occurrences.filter((row) => row.cancelledWithFirstHalf);
+  // Second halves on one date would overlap each other at 00:00.
+  return uniqBy(secondHalves, 'date')
+    .map((row) => {
+      const staysOff = row.date === nextDate && isNextDateOff;
+      return {
+        ...row,
+        cancelled: staysOff,
+        cancelledByDayOff: staysOff,
+        cancelledWithFirstHalf: false,
+      };
+    })
+    .filter((row) => findOverlaps([row], occurrences).length === 0);
 }
 
 /** Removes the days off in `range` and restores the blocks that they cancelled. */
@@ -59,17 +64,21 @@ export function restoreDateRange(services: Services, range: DateRange): Promise<
   return runUndoableChange(services, async (executor, now) => {
     assertDateIsEditable(range.startDate, now);
     const stored = await listStoredOccurrences(executor, range);
-    const restored = [
-      ...stored.filter((row) => row.cancelledByDayOff).map(restoreOccurrence),
-      ...(await restoreSecondHalves(executor, range)),
-    ];
+    const changed = unionBy(
+      await cancelLeadingSecondHalf(executor, range.startDate),
+      stored
+        .filter((row) => row.cancelledByDayOff)
+        .map((row) => ({ ...row, cancelled: false, cancelledByDayOff: false })),
+      await restoreSecondHalves(executor, range),
+      'id',
+    );
 
     return commitScheduleChange(executor, now, {
       before: {
-        occurrences: await listStoredOccurrencesByIds(executor, listIds(restored)),
+        occurrences: await listStoredOccurrencesByIds(executor, listIds(changed)),
         dayOffDates: await listDayOffDates(executor, range),
       },
-      after: { occurrences: restored },
+      after: { occurrences: changed },
     });
   });
 }

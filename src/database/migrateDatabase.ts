@@ -1,9 +1,10 @@
 import type { Database } from '@/services/Database';
 
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import { ADD_CANCELLED_WITH_FIRST_HALF } from './migrations/002-cancelledWithFirstHalf';
 
 /** The entry at index N upgrades version N to N + 1. A released entry is never edited. */
-const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA, ADD_CANCELLED_WITH_FIRST_HALF];
 
 export class UnsupportedSchemaVersionError extends Error {}
 

@@ -32,6 +32,7 @@ export const TABLE_COLUMNS = {
     'overridden',
     'cancelled',
     'cancelledByDayOff',
+    'cancelledWithFirstHalf',
     'status',
   ],
   DayOff: ['date'],

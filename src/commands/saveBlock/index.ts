@@ -4,7 +4,7 @@ import { toLocalDate } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
 import type { BlockInput } from '@/lib/schedule/blockInput';
 import { splitAtMidnight } from '@/lib/schedule/overnight';
-import { listEditableParts } from '@/lib/schedule/overnightHalves';
+import { hasFirstHalf, listEditableParts } from '@/lib/schedule/overnightHalves';
 import { parseOccurrenceId } from '@/lib/schedule/recurrence';
 import type { EditScope, ScheduledBlock } from '@/lib/schedule/types';
 import { deleteTaskIfUnused } from '@/lib/tasks/sql';
@@ -62,19 +62,27 @@ async function writeBlocks(
   };
   const [firstInput, secondInput] = splitOvernight ? splitAtMidnight(scopedInput) : [scopedInput];
 
-  function writePart(partInput: BlockInput, part?: ScheduledBlock): Promise<BlockWrite> {
+  function writePart(
+    partInput: BlockInput,
+    part: ScheduledBlock | undefined,
+    { isSecondHalf }: { isSecondHalf: boolean },
+  ): Promise<BlockWrite> {
     if (part && isOneDayEdit) return writeOccurrence(executor, services, partInput, part);
-    return writeSeries(executor, services, partInput, part && parseOccurrenceId(part.id).seriesId);
+    const seriesId = part && parseOccurrenceId(part.id).seriesId;
+    return writeSeries(executor, services, partInput, { seriesId, isSecondHalf });
   }
 
   // The second half changes first, because the first may move into the time that it occupied.
   const writes: BlockWrite[] = [];
   if (secondInput) {
-    writes.push(await writePart(secondInput, secondHalf));
+    writes.push(await writePart(secondInput, secondHalf, { isSecondHalf: true }));
   } else if (secondHalf) {
     await commitRemoval(executor, now, [secondHalf], isOneDayEdit ? 'occurrence' : 'future');
   }
-  writes.push(await writePart(firstInput, block));
+  // After midnight, a second half is edited alone.
+  const isSecondHalf =
+    block !== undefined && firstInput.startMin === 0 && (await hasFirstHalf(executor, block));
+  writes.push(await writePart(firstInput, block, { isSecondHalf }));
 
   if (block) await deleteTaskIfUnused(executor, block.taskId);
   return writes;

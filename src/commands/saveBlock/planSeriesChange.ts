@@ -1,4 +1,5 @@
 import max from 'lodash/max';
+import unionBy from 'lodash/unionBy';
 import uniq from 'lodash/uniq';
 
 import {
@@ -6,6 +7,7 @@ import {
   type DateRange,
   DAYS_PER_WEEK,
   type LocalDate,
+  MAX_DATE,
   toSingleDateRange,
 } from '@/lib/date/localDate';
 import { AppError } from '@/lib/errors/AppError';
@@ -13,7 +15,11 @@ import { generateOccurrences, listOccurrences } from '@/lib/schedule/occurrences
 import { findOverlaps } from '@/lib/schedule/overlap';
 import { expandTemplates } from '@/lib/schedule/recurrence';
 import { toScheduledBlocks } from '@/lib/schedule/scheduledBlocks';
-import { cancelOccurrence, replaceSeriesTail } from '@/lib/schedule/seriesChanges';
+import {
+  cancelOccurrence,
+  cancelSecondHalf,
+  replaceSeriesTail,
+} from '@/lib/schedule/seriesChanges';
 import { findLastStoredDate, listDayOffDates, listRecurringTemplates } from '@/lib/schedule/sql';
 import type { BlockOccurrence, BlockTemplate, ScheduleChange } from '@/lib/schedule/types';
 import type { SqlExecutor } from '@/services/Database';
@@ -33,13 +39,13 @@ interface SeriesPlan {
 async function getCheckedRange(
   executor: SqlExecutor,
   { startDate, recurrence }: BlockTemplate,
-  generatedThroughDate: LocalDate,
+  storedDates: LocalDate[],
 ): Promise<DateRange> {
   if (recurrence === 'none') return toSingleDateRange(startDate);
   const otherTemplates = await listRecurringTemplates(executor, startDate);
   const lastIrregularDate = max([
     startDate,
-    generatedThroughDate,
+    ...storedDates,
     await findLastStoredDate(executor),
     ...otherTemplates.map((template) => template.startDate),
   ]);
@@ -66,23 +72,42 @@ async function listOverlappingDates(
   return uniq(blocks.map((block) => block.date)).sort();
 }
 
+/** Returns the occurrences of `template` that follow a day off, cancelled as second halves. */
+async function listCancelledSecondHalves(
+  executor: SqlExecutor,
+  template: BlockTemplate,
+): Promise<BlockOccurrence[]> {
+  const dayOffDates = await listDayOffDates(executor, {
+    startDate: template.startDate,
+    endDate: MAX_DATE,
+  });
+  return dayOffDates
+    .flatMap((date) => expandTemplates([template], toSingleDateRange(addDays(date, 1)), []))
+    .map(cancelSecondHalf);
+}
+
 /** Returns the change that puts `template` in force for its series from `template.startDate`. */
 export async function planSeriesChange(
   executor: SqlExecutor,
   template: BlockTemplate,
-  today: LocalDate,
+  { today, isSecondHalf }: { today: LocalDate; isSecondHalf: boolean },
 ): Promise<SeriesPlan> {
   const generatedThroughDate = await generateOccurrences(executor, today);
-  const range = await getCheckedRange(executor, template, generatedThroughDate);
+  const cancelledHalves = isSecondHalf ? await listCancelledSecondHalves(executor, template) : [];
+  const range = await getCheckedRange(executor, template, [
+    generatedThroughDate,
+    ...cancelledHalves.map(({ date }) => date),
+  ]);
   const before = await readSeriesRows(executor, template.seriesId, template.startDate);
   const generated = expandTemplates([template], range, await listDayOffDates(executor, range));
-  const after = replaceSeriesTail(before, template, generated);
+  const after = replaceSeriesTail(before, template, unionBy(cancelledHalves, generated, 'id'));
   if (template.recurrence === 'none') return { change: { before, after }, skippedDates: [] };
 
   const skippedDates = await listOverlappingDates(executor, after.occurrences, range);
   const occurrences = after.occurrences.flatMap((occurrence) => {
     if (skippedDates.includes(occurrence.date)) return cancelOccurrence(occurrence);
-    return occurrence.overridden || occurrence.date <= generatedThroughDate ? occurrence : [];
+    const isComputable = !occurrence.overridden && !occurrence.cancelledWithFirstHalf;
+    return isComputable && occurrence.date > generatedThroughDate ? [] : occurrence;
   });
   return { change: { before, after: { ...after, occurrences } }, skippedDates };
 }

@@ -61,7 +61,7 @@ export async function writeSeries(
   executor: SqlExecutor,
   services: Services,
   input: BlockInput,
-  seriesId?: string,
+  { seriesId, isSecondHalf }: { seriesId?: string; isSecondHalf: boolean },
 ): Promise<BlockWrite> {
   const now = services.clock.getNow();
   assertDateIsEditable(input.date, now);
@@ -70,7 +70,10 @@ export async function writeSeries(
   const fields = await resolveBlockFields(executor, services, input);
   const id = services.random.createUuid();
   const template = { id, seriesId: seriesId ?? id, ...fields, ...getRecurrenceRule(input) };
-  const { change, skippedDates } = await planSeriesChange(executor, template, toLocalDate(now));
+  const { change, skippedDates } = await planSeriesChange(executor, template, {
+    today: toLocalDate(now),
+    isSecondHalf,
+  });
   const { didCompleteChallenges } = await commitScheduleChange(executor, now, change);
   return { didCompleteChallenges, skippedDates };
 }

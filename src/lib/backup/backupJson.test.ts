@@ -55,6 +55,7 @@ it.each([
   ['BlockOccurrence', 'startMin', 421],
   ['BlockOccurrence', 'endMin', 0],
   ['BlockOccurrence', 'cancelledByDayOff', true],
+  ['BlockOccurrence', 'cancelledWithFirstHalf', true],
   ['CheckIn', 'photoPath', '../../x'],
   ['CheckIn', 'photoPath', '/data/x.jpg'],
   ['CheckIn', 'reflection', 'a'.repeat(281)],

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { TableName } from '@/database/tables';
 import { isValidTimeRange } from '@/lib/schedule/blockInput';
+import { occupiesTimeSlot } from '@/lib/schedule/overlap';
 import { EARLY_CUTOFF_MIN_LIMITS } from '@/lib/settings';
 
 import {
@@ -21,13 +22,23 @@ import {
 
 const kindSchema = v.picklist(['task', 'break']);
 
-const blockEntries = {
-  taskId: idSchema,
-  kind: kindSchema,
-  startMin: minuteSchema,
-  endMin: minuteSchema,
-  blockApps: v.boolean(),
-};
+const blockFieldsSchema = v.pipe(
+  v.object({
+    taskId: idSchema,
+    kind: kindSchema,
+    startMin: minuteSchema,
+    endMin: minuteSchema,
+    blockApps: v.boolean(),
+  }),
+  v.forward(
+    v.check((row) => isValidTimeRange(row)),
+    ['endMin'],
+  ),
+  v.forward(
+    v.check((row) => row.kind === 'task' || !row.blockApps),
+    ['blockApps'],
+  ),
+);
 
 const taskSchema = v.pipe(
   v.object({
@@ -47,23 +58,17 @@ const taskSchema = v.pipe(
 );
 
 const templateSchema = v.pipe(
-  v.object({
-    id: idSchema,
-    seriesId: idSchema,
-    ...blockEntries,
-    recurrence: v.picklist(['none', 'daily', 'weekdays', 'custom']),
-    weekdays: v.array(createIntegerSchema({ min: 0, max: 6 })),
-    startDate: dateSchema,
-    endDate: v.nullable(dateSchema),
-  }),
-  v.forward(
-    v.check((row) => isValidTimeRange(row)),
-    ['endMin'],
-  ),
-  v.forward(
-    v.check((row) => row.kind === 'task' || !row.blockApps),
-    ['blockApps'],
-  ),
+  v.intersect([
+    blockFieldsSchema,
+    v.object({
+      id: idSchema,
+      seriesId: idSchema,
+      recurrence: v.picklist(['none', 'daily', 'weekdays', 'custom']),
+      weekdays: v.array(createIntegerSchema({ min: 0, max: 6 })),
+      startDate: dateSchema,
+      endDate: v.nullable(dateSchema),
+    }),
+  ]),
   v.forward(
     v.check((row) => row.endDate === null || row.endDate >= row.startDate),
     ['endDate'],
@@ -71,24 +76,19 @@ const templateSchema = v.pipe(
 );
 
 const occurrenceSchema = v.pipe(
-  v.object({
-    id: idSchema,
-    templateId: idSchema,
-    date: dateSchema,
-    ...blockEntries,
-    overridden: v.boolean(),
-    cancelled: v.boolean(),
-    cancelledByDayOff: v.boolean(),
-    status: v.picklist(['planned', 'open', 'done', 'missed']),
-  }),
-  v.forward(
-    v.check((row) => isValidTimeRange(row)),
-    ['endMin'],
-  ),
-  v.forward(
-    v.check((row) => row.kind === 'task' || !row.blockApps),
-    ['blockApps'],
-  ),
+  v.intersect([
+    blockFieldsSchema,
+    v.object({
+      id: idSchema,
+      templateId: idSchema,
+      date: dateSchema,
+      overridden: v.boolean(),
+      cancelled: v.boolean(),
+      cancelledByDayOff: v.boolean(),
+      cancelledWithFirstHalf: v.optional(v.boolean(), false),
+      status: v.picklist(['planned', 'open', 'done', 'missed']),
+    }),
+  ]),
   v.forward(
     v.check((row) => row.kind === 'task' || row.status === 'planned'),
     ['status'],
@@ -96,6 +96,10 @@ const occurrenceSchema = v.pipe(
   v.forward(
     v.check((row) => row.cancelled || !row.cancelledByDayOff),
     ['cancelledByDayOff'],
+  ),
+  v.forward(
+    v.check((row) => !row.cancelledWithFirstHalf || !occupiesTimeSlot(row)),
+    ['cancelledWithFirstHalf'],
   ),
 );
 

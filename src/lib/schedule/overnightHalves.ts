@@ -1,12 +1,15 @@
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 
 import { addDays, type LocalDate, toSingleDateRange } from '@/lib/date/localDate';
 import { MINUTES_PER_DAY } from '@/lib/date/localTime';
 import type { SqlExecutor } from '@/services/Database';
 
+import { listOccurrences } from './occurrences';
+import { occupiesTimeSlot } from './overlap';
 import { getNextWeekday, isOvernight } from './overnight';
 import { listRuleWeekdays, parseOccurrenceId } from './recurrence';
-import { listScheduledBlocks } from './scheduledBlocks';
+import { listScheduledBlocks, toScheduledBlocks } from './scheduledBlocks';
 import { selectTemplates } from './sql';
 import type { BlockOccurrence, ScheduledBlock } from './types';
 
@@ -34,7 +37,7 @@ async function doesRecurrenceFollow(
  * Returns the overnight block that starts among one date's `occurrences` and ends among
  * `nextDayOccurrences`. No link is stored: halves are two series of one task that meet at midnight.
  */
-export async function findOvernightHalves<Occurrence extends BlockOccurrence>(
+async function findOvernightHalves<Occurrence extends BlockOccurrence>(
   executor: SqlExecutor,
   occurrences: readonly Occurrence[],
   nextDayOccurrences: readonly Occurrence[],
@@ -55,22 +58,44 @@ export async function findOvernightHalves<Occurrence extends BlockOccurrence>(
   return (await doesRecurrenceFollow(executor, halves)) ? halves : null;
 }
 
+/** Returns the second half of the overnight block that starts on `date`, if neither half is done. */
+export async function findPendingSecondHalf(
+  executor: SqlExecutor,
+  date: LocalDate,
+): Promise<BlockOccurrence | undefined> {
+  const occurrences = await listOccurrences(executor, {
+    startDate: date,
+    endDate: addDays(date, 1),
+  });
+  const pending = occurrences.filter((row) => occupiesTimeSlot(row) && row.status !== 'done');
+  const halves = await findOvernightHalves(executor, ...partition(pending, { date }));
+  return halves?.[1];
+}
+
 /** Returns both halves if `block` is either half of an overnight block, or else `block` alone. */
 export async function listBlockParts(
   executor: SqlExecutor,
   block: ScheduledBlock,
 ): Promise<Halves<ScheduledBlock> | [ScheduledBlock]> {
-  function listBlocksAtOffset(dayOffset: number): Promise<ScheduledBlock[]> {
-    return listScheduledBlocks(executor, toSingleDateRange(addDays(block.date, dayOffset)));
-  }
-
   if (block.endMin === MINUTES_PER_DAY) {
-    return (await findOvernightHalves(executor, [block], await listBlocksAtOffset(1))) ?? [block];
+    // A second half that a day off hides still belongs to the block.
+    const occurrences = await listOccurrences(executor, toSingleDateRange(addDays(block.date, 1)));
+    const nextDayBlocks = await toScheduledBlocks(executor, occurrences.filter(occupiesTimeSlot));
+    return (await findOvernightHalves(executor, [block], nextDayBlocks)) ?? [block];
   }
   if (block.startMin === 0) {
-    return (await findOvernightHalves(executor, await listBlocksAtOffset(-1), [block])) ?? [block];
+    const previousDayBlocks = await listScheduledBlocks(
+      executor,
+      toSingleDateRange(addDays(block.date, -1)),
+    );
+    return (await findOvernightHalves(executor, previousDayBlocks, [block])) ?? [block];
   }
   return [block];
+}
+
+export async function hasFirstHalf(executor: SqlExecutor, block: ScheduledBlock): Promise<boolean> {
+  const [firstPart] = await listBlockParts(executor, block);
+  return firstPart.id !== block.id;
 }
 
 /** Like `listBlockParts`, but a second half is edited alone once the first half's date has passed. */

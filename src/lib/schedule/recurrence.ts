@@ -62,6 +62,7 @@ export function createOccurrence(
     overridden: false,
     cancelled: isDayOff,
     cancelledByDayOff: isDayOff,
+    cancelledWithFirstHalf: false,
     status: 'planned',
   };
 }

@@ -11,7 +11,16 @@ import type { BlockOccurrence, BlockTemplate, ScheduleRows } from './types';
 export type SeriesRows = Pick<ScheduleRows, 'templates' | 'occurrences'>;
 
 export function cancelOccurrence(occurrence: BlockOccurrence): BlockOccurrence {
-  return { ...occurrence, cancelled: true, cancelledByDayOff: false };
+  return {
+    ...occurrence,
+    cancelled: true,
+    cancelledByDayOff: false,
+    cancelledWithFirstHalf: false,
+  };
+}
+
+export function cancelSecondHalf(occurrence: BlockOccurrence): BlockOccurrence {
+  return { ...cancelOccurrence(occurrence), cancelledWithFirstHalf: true };
 }
 
 /** Returns the templates that start before `fromDate`, each ending before `fromDate`. */
@@ -36,7 +45,8 @@ export function replaceSeriesTail(
 ): SeriesRows {
   const exceptions = series.occurrences
     .filter((occurrence) => {
-      const isEdited = occurrence.overridden || !occupiesTimeSlot(occurrence);
+      const isDeleted = !occupiesTimeSlot(occurrence) && !occurrence.cancelledWithFirstHalf;
+      const isEdited = occurrence.overridden || isDeleted;
       return occurrence.status === 'done' || (isEdited && occurrence.date > template.startDate);
     })
     .map((occurrence) => ({ ...occurrence, templateId: template.id, overridden: true }));

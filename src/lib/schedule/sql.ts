@@ -35,6 +35,7 @@ export async function selectOccurrences(
     overridden: row.overridden === 1,
     cancelled: row.cancelled === 1,
     cancelledByDayOff: row.cancelledByDayOff === 1,
+    cancelledWithFirstHalf: row.cancelledWithFirstHalf === 1,
   }));
 }
 

@@ -39,6 +39,11 @@ export interface BlockOccurrence extends BlockFields {
   cancelled: boolean;
   /** Implies `cancelled`. The occurrence keeps its time slot, so restoring the day cannot overlap. */
   cancelledByDayOff: boolean;
+  /**
+   * Implies `cancelled`. Marks the second half of an overnight block that starts on a day off. Its
+   * own date can still be planned, so it does not keep its time slot.
+   */
+  cancelledWithFirstHalf: boolean;
   /** Always `planned` for a break. A cancelled occurrence is `done` or `planned`. */
   status: OccurrenceStatus;
 }

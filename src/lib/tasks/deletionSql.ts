@@ -35,7 +35,8 @@ export function cancelOccurrencesInOtherSeries(
   return executor.runStatement(
     `UPDATE BlockOccurrence
      SET taskId = BlockTemplate.taskId, kind = BlockTemplate.kind,
-         blockApps = BlockTemplate.blockApps, cancelled = 1, cancelledByDayOff = 0, status = 'planned'
+         blockApps = BlockTemplate.blockApps, cancelled = 1, cancelledByDayOff = 0,
+         cancelledWithFirstHalf = 0, status = 'planned'
      FROM BlockTemplate
      WHERE BlockOccurrence.taskId = ?1 AND BlockTemplate.id = templateId AND BlockTemplate.taskId != ?1`,
     [taskId],

@@ -1,5 +1,6 @@
 import { captureState } from '../support/captureState';
-import { createBlock, createCheckIn } from '../support/devControls';
+import { openDoneBlock } from '../support/checkIn';
+import { createBlock } from '../support/devControls';
 import { getButton, openApp, test } from '../support/fixtures';
 import { getBlock, saveWithName, selectTime } from '../support/timetable';
 
@@ -48,10 +49,7 @@ test('save prompts', async ({ page }) => {
 });
 
 test('done block', async ({ page }) => {
-  await openApp(page, { now: '2027-02-01T09:10' });
-  await createBlock(page);
-  await createCheckIn(page, 'Study', '2027-02-01');
-  await getBlock(page, 'Study, 09:00 to 10:00, done').tap();
+  await openDoneBlock(page);
   await getButton(page, 'Edit block').tap();
   await getButton(page, 'Save').waitFor();
   await captureState(page, 'editor-done');

@@ -1,4 +1,5 @@
-import { createBlock, createCheckIn, getRows } from '../support/devControls';
+import { openDoneBlock } from '../support/checkIn';
+import { createBlock, getRows } from '../support/devControls';
 import { expect, getButton, openApp, test } from '../support/fixtures';
 import {
   getBlock,
@@ -79,10 +80,7 @@ test('stays on the Timetable when a second tap on Save reaches the tab bar', asy
 });
 
 test('offers no name or time field for a done single block', async ({ page }) => {
-  await openApp(page, { now: '2027-02-01T09:10' });
-  await createBlock(page);
-  await createCheckIn(page, 'Study', '2027-02-01');
-  await getBlock(page, 'Study, 09:00 to 10:00, done').tap();
+  await openDoneBlock(page);
 
   await getButton(page, 'Edit block').tap();
 

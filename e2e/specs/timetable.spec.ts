@@ -168,17 +168,36 @@ test.describe('on the day that New York starts daylight-saving time', () => {
   });
 });
 
-test('scrolls a selected block clear of the action bar', async ({ page }) => {
-  await openApp(page);
-  await createBlock(page, { startMin: 675, endMin: 705 });
+for (const { description, viewport, block } of [
+  {
+    description: 'a covered block',
+    viewport: { width: 390, height: 844 },
+    block: { startMin: 675, endMin: 705 },
+  },
+  {
+    description: 'a partly covered block on a small phone',
+    viewport: { width: 320, height: 640 },
+    block: { startMin: 495, endMin: 555 },
+  },
+  {
+    description: 'a block whose name wraps',
+    viewport: { width: 320, height: 640 },
+    block: { taskName: 'Study for the organic chemistry midterms', startMin: 495, endMin: 555 },
+  },
+]) {
+  test(`scrolls ${description} clear of the action bar`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page);
+    await createBlock(page, block);
 
-  await getBlock(page, 'Study').tap();
+    await getBlock(page, 'Study').tap();
 
-  const barBox = await getBox(page.getByRole('toolbar'));
-  await expect
-    .poll(async () => (await getBlockPoints(getBlock(page, 'Study'))).endHandle.y)
-    .toBeLessThan(barBox.y);
-});
+    const barBox = await getBox(page.getByRole('toolbar'));
+    await expect
+      .poll(async () => (await getBlockPoints(getBlock(page, 'Study'))).endHandle.y)
+      .toBeLessThan(barBox.y);
+  });
+}
 
 test("shows the next day's blocks beyond the viewport", async ({ page }) => {
   await openApp(page, { now: '2027-02-01T23:00' });

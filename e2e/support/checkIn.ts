@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getRows } from './devControls';
-import { expect, getButton } from './fixtures';
+import { createBlock, createCheckIn, getRows } from './devControls';
+import { expect, getButton, openApp } from './fixtures';
+import { getBlock } from './timetable';
 
 export function openReminder(page: Page, occurrenceId: string) {
   return page.evaluate((id) => devControls.notifier.openNotification(id), occurrenceId);
@@ -15,6 +16,14 @@ export async function openCheckIn(page: Page, taskName = 'Study', date = '2027-0
      WHERE name = '${taskName}' AND date = '${date}' ORDER BY startMin`,
   );
   await openReminder(page, (occurrence as { id: string }).id);
+}
+
+/** Opens the app with one done block, and opens that block's Check-in Detail. */
+export async function openDoneBlock(page: Page) {
+  await openApp(page, { now: '2027-02-01T09:10' });
+  await createBlock(page);
+  await createCheckIn(page, 'Study', '2027-02-01');
+  await getBlock(page, 'Study, 09:00 to 10:00, done').tap();
 }
 
 export function getReflectionField(page: Page) {

@@ -2,14 +2,14 @@ import { MINUTES_PER_HOUR, type TimeRange } from '@/lib/date/localTime';
 
 export const HOUR_HEIGHT = 88;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / MINUTES_PER_HOUR;
-export const GRID_TOP_PADDING = 16;
+export const GRID_PADDING = 16;
 export const LABEL_COLUMN_WIDTH = 62;
 export const CHECK_IN_BADGE_WIDTH = 98;
 export const BLOCK_CONTENT_MAX_HEIGHT = 130;
 export const BLOCK_MAX_FONT_SCALE = 1.5;
 
-/** The space below 24:00 that lets it scroll clear of the add button and the action bar. */
-export const FLOATING_CONTROLS_HEIGHT = 136;
+/** The least space that the grid keeps free for the add button or the action bar. */
+export const MIN_CONTROLS_HEIGHT = 120;
 
 /** The movement that starts a drag. A smaller value would cancel long presses. */
 export const DRAG_THRESHOLD = 8;

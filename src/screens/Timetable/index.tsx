@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
@@ -17,12 +17,14 @@ import { DayOffCard } from './components/DayOffCard';
 import { FloatingControls } from './components/FloatingControls';
 import { LateCheckInBanner } from './components/LateCheckInBanner';
 import { NotificationBanner } from './components/NotificationBanner';
+import { MIN_CONTROLS_HEIGHT } from './geometry';
 import { useSelectedDate } from './hooks/useSelectedDate';
 import type { TimetableDay } from './types';
 
 export function TimetableScreen(): ReactNode {
   const today = useToday();
   const [date, selectDate] = useSelectedDate();
+  const [controlsHeight, setControlsHeight] = useState(MIN_CONTROLS_HEIGHT);
   const weekStart = useSetting('weekStart');
   const query = useGetScheduleQuery(getTimetableRange(date, weekStart));
   // While another week loads, `data` holds the previous result, which may include `date`.
@@ -52,8 +54,15 @@ export function TimetableScreen(): ReactNode {
       <NotificationBanner />
       {day.isToday && <LateCheckInBanner />}
       {day.isDayOff && <DayOffCard day={day} />}
-      {query.isError ? <QueryFallback query={query} /> : <DayGrid day={day} />}
-      <FloatingControls day={day} />
+      {query.isError ? (
+        <QueryFallback query={query} />
+      ) : (
+        <DayGrid day={day} controlsHeight={controlsHeight} />
+      )}
+      <FloatingControls
+        day={day}
+        onHeightChange={(height) => setControlsHeight(Math.max(height, MIN_CONTROLS_HEIGHT))}
+      />
     </Screen>
   );
 }

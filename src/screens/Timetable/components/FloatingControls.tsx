@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
@@ -19,8 +19,13 @@ import { createStyleHook, RADIUS } from '@/theme';
 import type { TimetableDay } from '../types';
 import { BlockActionBar } from './BlockActionBar';
 
+interface FloatingControlsProps {
+  day: TimetableDay;
+  onHeightChange: (height: number) => void;
+}
+
 /** Above the tab bar: the selected block's actions, or else the Today and add buttons. */
-export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {
+export function FloatingControls({ day, onHeightChange }: FloatingControlsProps): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const bottom = useTabBarInset();
@@ -37,11 +42,13 @@ export function FloatingControls({ day }: { day: TimetableDay }): ReactNode {
     return () => setExtraOffset(0);
   }, [setExtraOffset, toastOffset]);
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setHeight(nativeEvent.layout.height);
+    onHeightChange(nativeEvent.layout.height);
+  }
+
   return (
-    <View
-      style={[styles.container, { bottom }]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
+    <View style={[styles.container, { bottom }]} onLayout={handleLayout}>
       {selectedBlock && (
         <BlockActionBar key={selectedBlock.id} block={selectedBlock} isPast={day.isPast} />
       )}

@@ -15,7 +15,7 @@ import { useTabBarInset } from '@/components/TabBar';
 import { getMinuteOfDay, MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { useAppSelector, useNow } from '@/store/hooks';
 
-import { GRID_TOP_PADDING, HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
+import { GRID_PADDING, HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
 import type { TimetableDay } from '../types';
 
 const EMPTY_DAY_START_MIN = 8 * MINUTES_PER_HOUR;
@@ -52,9 +52,7 @@ export function useGridScroll(day: TimetableDay): GridScroll {
 
     function scrollToMinute(minute: number, topMargin: number): void {
       // Starting at a whole hour keeps the top label uncut.
-      const hour = Math.floor(
-        (minute * MINUTE_HEIGHT - topMargin + GRID_TOP_PADDING) / HOUR_HEIGHT,
-      );
+      const hour = Math.floor((minute * MINUTE_HEIGHT - topMargin + GRID_PADDING) / HOUR_HEIGHT);
       scrollRef.current?.scrollTo({ y: Math.max(0, hour) * HOUR_HEIGHT, animated: false });
     }
 

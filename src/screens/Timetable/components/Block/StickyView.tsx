@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { BLOCK_CONTENT_MAX_HEIGHT, GRID_TOP_PADDING } from '../../geometry';
+import { BLOCK_CONTENT_MAX_HEIGHT, GRID_PADDING } from '../../geometry';
 
 type StickyViewProps = PropsWithChildren<{
   blockFrame: { top: number; height: number };
@@ -12,7 +12,7 @@ type StickyViewProps = PropsWithChildren<{
 
 function TranslatedView({ blockFrame, scrollOffset, style, children }: StickyViewProps): ReactNode {
   const translationStyle = useAnimatedStyle(() => {
-    const hiddenHeight = scrollOffset.get() - GRID_TOP_PADDING - blockFrame.top;
+    const hiddenHeight = scrollOffset.get() - GRID_PADDING - blockFrame.top;
     const translateY = clamp(hiddenHeight, 0, blockFrame.height - BLOCK_CONTENT_MAX_HEIGHT);
     return { transform: [{ translateY }] };
   });

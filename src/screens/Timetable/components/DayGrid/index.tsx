@@ -8,7 +8,7 @@ import { doRangesOverlap } from '@/lib/schedule/overlap';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useAppSelector } from '@/store/hooks';
 
-import { FLOATING_CONTROLS_HEIGHT, GRID_TOP_PADDING } from '../../geometry';
+import { GRID_PADDING } from '../../geometry';
 import { useBlockDrag } from '../../hooks/useBlockDrag';
 import { useCreateGesture } from '../../hooks/useCreateGesture';
 import { useGridScroll } from '../../hooks/useGridScroll';
@@ -25,7 +25,13 @@ import { EmptyDayCard } from './EmptyDayCard';
 import { HourLines } from './HourLines';
 import { NowLine } from './NowLine';
 
-export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
+interface DayGridProps {
+  day: TimetableDay;
+  /** The height that floating controls cover above the tab bar. */
+  controlsHeight: number;
+}
+
+export function DayGrid({ day, controlsHeight }: DayGridProps): ReactNode {
   const { handleScroll, handleLayout, ...scrollState } = useGridScroll(day);
   const { scrollRef, scrollOffset, visibleHeight } = scrollState;
   const drag = useBlockDrag(scrollRef, scrollOffset);
@@ -34,8 +40,8 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
   const moveBlock = useMoveBlock();
   const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
   const selectedBlock = day.blocks.find((block) => block.id === selectedId);
-  useSelectionScroll(selectedBlock, scrollState);
-  const paddingBottom = useTabBarInset() + FLOATING_CONTROLS_HEIGHT;
+  useSelectionScroll(selectedBlock, controlsHeight, scrollState);
+  const paddingBottom = useTabBarInset() + controlsHeight + GRID_PADDING;
   const renderedRange = useRenderedRange(day);
 
   function renderBlock(block: ScheduledBlock, index: number): ReactNode {
@@ -58,7 +64,7 @@ export function DayGrid({ day }: { day: TimetableDay }): ReactNode {
           onScroll={handleScroll}
           scrollEventThrottle={16}
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={{ paddingTop: GRID_TOP_PADDING, paddingBottom }}
+          contentContainerStyle={{ paddingTop: GRID_PADDING, paddingBottom }}
         >
           <View>
             <GestureDetector gesture={createGesture} touchAction="pan-y">

@@ -86,7 +86,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', afterEach: 'readonly', jest: 'readonly' },
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -33,7 +33,10 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpNativeMocks.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setUpNativeMocks.js',
+      '<rootDir>/dev/testing/setUpCleanup.js',
+    ],
   };
 }
 

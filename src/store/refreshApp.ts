@@ -7,12 +7,19 @@ import type { AppThunk } from './types';
 
 export const appResumed = createAction('app/resumed');
 
-/** Advances stored data and the displayed time to the clock. The next tick retries a failure. */
-export function refreshApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { clock }) => {
+/** Advances stored data to the clock. The next tick retries a failure. */
+export function refreshStoredData(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
     const refresh = dispatch(scheduleApi.endpoints.refreshSchedule.initiate(undefined));
     await refresh;
     refresh.reset();
+  };
+}
+
+/** Advances stored data, and then the displayed time, to the clock. */
+export function refreshApp(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { clock }) => {
+    await dispatch(refreshStoredData());
     dispatch(setNowMs(clock.getNow().getTime()));
   };
 }

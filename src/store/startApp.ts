@@ -9,7 +9,8 @@ import { applyPendingSettings, applyPhotoDirectory } from './applyReplacement';
 import type { AppRuntime } from './createRuntime';
 import { challengesApi } from './endpoints/challenges';
 import { scheduleApi } from './endpoints/schedule';
-import { refreshApp } from './refreshApp';
+import { refreshStoredData } from './refreshApp';
+import { setNowMs } from './slices/environment';
 
 /** Fills the query cache, so that the Timetable's first frame has its blocks. */
 async function preloadTimetable({ services, store }: AppRuntime): Promise<void> {
@@ -32,6 +33,8 @@ export async function startApp(runtime: AppRuntime): Promise<void> {
   if (pendingSettings) await store.dispatch(applyPendingSettings(pendingSettings));
   await cleanUpStorage(services);
   await store.dispatch(applyPhotoDirectory(await database.runExclusive(getPhotoDirectory)));
-  await store.dispatch(refreshApp());
+  await store.dispatch(refreshStoredData());
   await preloadTimetable(runtime);
+  // This starts the first reconciliation, so it comes last: its queries would delay the Timetable's.
+  store.dispatch(setNowMs(services.clock.getNow().getTime()));
 }

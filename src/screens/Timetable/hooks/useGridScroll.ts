@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
@@ -19,8 +19,8 @@ import { GRID_PADDING, HOUR_HEIGHT, MINUTE_HEIGHT } from '../geometry';
 import type { TimetableDay } from '../types';
 
 const EMPTY_DAY_START_MIN = 8 * MINUTES_PER_HOUR;
-/** The least space above a revealed minute, as a fraction of the visible height. */
-const REVEAL_POSITION = 0.3;
+/** The least space above a revealed minute, as a fraction of the window's height. */
+const REVEAL_MARGIN_RATIO = 0.16;
 /** A longer gap between two refreshes means that the app was reopened. */
 const REOPEN_GAP_MS = 15 * 60_000;
 
@@ -42,12 +42,15 @@ export function useGridScroll(day: TimetableDay): GridScroll {
   const [visibleHeight, setVisibleHeight] = useState(0);
   const now = useNow();
   const revealRequest = useAppSelector((state) => state.timetable.revealRequest);
-  const isReady = useIsFocused() && day.isLoaded && visibleHeight > 0;
+  const revealMargin = useWindowDimensions().height * REVEAL_MARGIN_RATIO;
+  const isReady = useIsFocused() && day.isLoaded;
+  const hasLayout = visibleHeight > 0;
   const lastShown = useRef({ date: '', now, revealRequest });
 
   const updateScrollPosition = useEffectEvent(() => {
     const previous = lastShown.current;
-    lastShown.current = { date: day.date, now, revealRequest };
+    // The scroll for the first frame is repeated after layout, in case the view clamped it.
+    if (hasLayout) lastShown.current = { date: day.date, now, revealRequest };
     const wasReopened = Math.abs(now.getTime() - previous.now.getTime()) > REOPEN_GAP_MS;
 
     function scrollToMinute(minute: number, topMargin: number): void {
@@ -59,17 +62,17 @@ export function useGridScroll(day: TimetableDay): GridScroll {
     if (revealRequest && revealRequest !== previous.revealRequest) {
       const viewportY = revealRequest.minute * MINUTE_HEIGHT - scrollOffset.get();
       const isVisible = viewportY >= 0 && viewportY <= visibleHeight - HOUR_HEIGHT;
-      if (!isVisible) scrollToMinute(revealRequest.minute, visibleHeight * REVEAL_POSITION);
+      if (!isVisible) scrollToMinute(revealRequest.minute, revealMargin);
     } else if (day.isToday && (day.date !== previous.date || wasReopened)) {
-      scrollToMinute(getMinuteOfDay(now), visibleHeight * REVEAL_POSITION);
+      scrollToMinute(getMinuteOfDay(now), revealMargin);
     } else if (day.date !== previous.date) {
       scrollToMinute(day.blocks[0]?.startMin ?? EMPTY_DAY_START_MIN, 0);
     }
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isReady) updateScrollPosition();
-  }, [isReady, day.date, now, revealRequest]);
+  }, [isReady, hasLayout, day.date, now, revealRequest]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a height of 0.

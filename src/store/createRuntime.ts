@@ -50,6 +50,8 @@ function createStore(services: Services, listenerMiddleware: Middleware): AppSto
       })
         .prepend(listenerMiddleware)
         .concat(api.middleware),
+    // By default, a query's result waits for the next animation frame before it renders.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
 

@@ -5,7 +5,8 @@ import type { ScheduledBlock } from '@/lib/schedule/types';
 import { getBlockFrame, GRID_PADDING, HOUR_HEIGHT } from '../geometry';
 import type { ScrollState } from './useEdgeScroll';
 
-const MAX_REVEALED_HEIGHT = 1.5 * HOUR_HEIGHT;
+/** The part that is revealed of a block that does not fit above the action bar. */
+const PARTIAL_REVEAL_HEIGHT = 1.5 * HOUR_HEIGHT;
 /** The space that a resize handle needs beyond its block's edge. */
 const HANDLE_MARGIN = 16;
 
@@ -18,9 +19,11 @@ export function useSelectionScroll(
   const revealSelection = useEffectEvent(() => {
     if (!selectedBlock) return;
     const { top, height } = getBlockFrame(selectedBlock);
-    const startY = GRID_PADDING + top - HANDLE_MARGIN;
-    const endY = GRID_PADDING + top + Math.min(height, MAX_REVEALED_HEIGHT) + HANDLE_MARGIN;
-    const y = Math.min(startY, endY - (visibleHeight - controlsHeight));
+    const uncoveredHeight = visibleHeight - controlsHeight;
+    const fullHeight = height + 2 * HANDLE_MARGIN;
+    const revealedHeight =
+      fullHeight <= uncoveredHeight ? fullHeight : Math.min(PARTIAL_REVEAL_HEIGHT, uncoveredHeight);
+    const y = GRID_PADDING + top - HANDLE_MARGIN + revealedHeight - uncoveredHeight;
     if (y > scrollOffset.get()) scrollRef.current?.scrollTo({ y });
   });
 

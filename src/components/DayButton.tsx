@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '@/lib/date/format';
@@ -19,7 +19,7 @@ interface DayButtonProps {
 }
 
 /** One cell of the week strip or the calendar. */
-export function DayButton({
+export const DayButton = memo(function DayButton({
   date,
   role,
   isSelected,
@@ -58,7 +58,7 @@ export function DayButton({
       {hasBlocks && !isSelected && <View style={styles.marker} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', height: MIN_TOUCH_SIZE },

@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { DefaultTheme, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { FONT_FAMILIES } from './typography';
@@ -24,6 +25,16 @@ export interface AppTheme extends MD3Theme {
 export function applyOpacity(hexColor: string, opacity: number): string {
   const alphaByte = Math.round(opacity * 255);
   return hexColor + alphaByte.toString(16).padStart(2, '0');
+}
+
+/** Returns the opaque colour that `hexColor` at `opacity` makes over `hexBackground`. */
+export function blendColor(hexColor: string, opacity: number, hexBackground: string): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const value = parseInt(hexColor.slice(offset, offset + 2), 16);
+    const backgroundValue = parseInt(hexBackground.slice(offset, offset + 2), 16);
+    return Math.round(value * opacity + backgroundValue * (1 - opacity));
+  });
+  return `rgb(${channels.join(', ')})`;
 }
 
 function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
@@ -59,8 +70,10 @@ function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
 export const LIGHT_THEME = createTheme(LIGHT_PALETTE, { dark: false });
 export const DARK_THEME = createTheme(DARK_PALETTE, { dark: true });
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): AppTheme {
-  return usePaperTheme<AppTheme>().dark ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }
 
 /** Returns a hook for a style sheet that is created once for each theme. */

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { CheckInPhoto } from '@/components/CheckInPhoto';
@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { canCheckIn, isRunning } from '@/lib/schedule/status';
 import type { ScheduledBlock } from '@/lib/schedule/types';
 import { useNow } from '@/store/hooks';
-import { applyOpacity, RADIUS, useTheme } from '@/theme';
+import { applyOpacity, blendColor, RADIUS, useTheme } from '@/theme';
 import type { Palette } from '@/theme/palettes';
 
 import { BLOCK_COLUMN, BLOCK_CONTENT_MAX_HEIGHT, getBlockFrame } from '../../geometry';
@@ -30,21 +30,27 @@ export interface BlockProps {
   onLongPress?: () => void;
 }
 
+/** Every surface is opaque, so that it covers the hour lines. */
 function getSurfaceStyle({ kind, status, color }: ScheduledBlock, colors: Palette): ViewStyle {
   if (kind === 'break')
     return { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
   if (status === 'open') return { backgroundColor: color, borderColor: color };
-  if (status === 'missed') return { borderColor: color, borderStyle: 'dashed' };
-  return { backgroundColor: applyOpacity(color, 0.2), borderColor: applyOpacity(color, 0.25) };
+  if (status === 'missed')
+    return { backgroundColor: colors.background, borderColor: color, borderStyle: 'dashed' };
+  return {
+    backgroundColor: blendColor(color, 0.2, colors.background),
+    borderColor: applyOpacity(color, 0.25),
+  };
 }
 
-/** A block's surface, text and controls. It fills its parent. */
+/** A block's surface, text and controls. Without `frameStyle`, it fills its parent. */
 export function BlockContent({
   block,
   moveBlock,
   scrollOffset,
+  frameStyle = styles.fill,
   ...pressOverrides
-}: BlockProps): ReactNode {
+}: BlockProps & { frameStyle?: StyleProp<ViewStyle> }): ReactNode {
   const { colors } = useTheme();
   const interactionProps = useBlockInteractions(block, moveBlock);
   const now = useNow();
@@ -55,7 +61,7 @@ export function BlockContent({
   const thumbnailSize = Math.min(MAX_THUMBNAIL_SIZE, height - 2 * THUMBNAIL_MARGIN - 2);
 
   return (
-    <View style={[styles.surface, getSurfaceStyle(block, colors)]}>
+    <View style={[styles.surface, frameStyle, getSurfaceStyle(block, colors)]}>
       {isRunningTask && <ElapsedTimeFill startMin={block.startMin} />}
       <Touchable {...interactionProps} {...pressOverrides} style={styles.target}>
         <StickyView blockFrame={blockFrame} scrollOffset={scrollOffset} style={styles.content}>
@@ -84,18 +90,14 @@ export function BlockContent({
   );
 }
 
-export function StaticBlock(props: BlockProps): ReactNode {
-  const backgroundColor = useTheme().colors.background;
-  return (
-    <View style={[styles.frame, getBlockFrame(props.block), { backgroundColor }]}>
-      <BlockContent {...props} />
-    </View>
-  );
-}
+export const StaticBlock = memo(function StaticBlock(props: BlockProps): ReactNode {
+  return <BlockContent {...props} frameStyle={[styles.column, getBlockFrame(props.block)]} />;
+});
 
 const styles = StyleSheet.create({
-  frame: { ...BLOCK_COLUMN, borderRadius: RADIUS.block },
-  surface: { flex: 1, borderWidth: 1, borderRadius: RADIUS.block },
+  column: BLOCK_COLUMN,
+  fill: { flex: 1 },
+  surface: { borderWidth: 1, borderRadius: RADIUS.block },
   target: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, flexDirection: 'row', maxHeight: BLOCK_CONTENT_MAX_HEIGHT },
   badge: { position: 'absolute', top: 0, right: 0 },

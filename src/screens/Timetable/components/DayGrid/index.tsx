@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -10,7 +10,6 @@ import { useAppSelector } from '@/store/hooks';
 
 import { GRID_PADDING } from '../../geometry';
 import { useBlockDrag } from '../../hooks/useBlockDrag';
-import { useCreateGesture } from '../../hooks/useCreateGesture';
 import { useGridScroll } from '../../hooks/useGridScroll';
 import { useMoveBlock } from '../../hooks/useMoveBlock';
 import { useRenderedRange } from '../../hooks/useRenderedRange';
@@ -22,6 +21,7 @@ import { PastBlock } from '../Block/PastBlock';
 import { DragFeedback } from './DragFeedback';
 import { DragOutline } from './DragOutline';
 import { EmptyDayCard } from './EmptyDayCard';
+import { GridBackground } from './GridBackground';
 import { HourLines } from './HourLines';
 import { NowLine } from './NowLine';
 
@@ -35,7 +35,6 @@ export function DayGrid({ day, controlsHeight }: DayGridProps): ReactNode {
   const { handleScroll, handleLayout, ...scrollState } = useGridScroll(day);
   const { scrollRef, scrollOffset, visibleHeight } = scrollState;
   const drag = useBlockDrag(scrollRef, scrollOffset);
-  const createGesture = useCreateGesture(day, drag);
   const [scrollGesture] = useState(() => Gesture.Native());
   const moveBlock = useMoveBlock();
   const selectedId = useAppSelector((state) => state.timetable.selectedOccurrenceId);
@@ -43,6 +42,8 @@ export function DayGrid({ day, controlsHeight }: DayGridProps): ReactNode {
   useSelectionScroll(selectedBlock, controlsHeight, scrollState);
   const paddingBottom = useTabBarInset() + controlsHeight + GRID_PADDING;
   const renderedRange = useRenderedRange(day);
+  // Gestures and their feedback are costly to set up and draw nothing, so they follow the blocks.
+  const deferredDay = useDeferredValue<TimetableDay | null>(day, null);
 
   function renderBlock(block: ScheduledBlock, index: number): ReactNode {
     if (!doRangesOverlap(block, renderedRange)) return null;
@@ -67,21 +68,18 @@ export function DayGrid({ day, controlsHeight }: DayGridProps): ReactNode {
           contentContainerStyle={{ paddingTop: GRID_PADDING, paddingBottom }}
         >
           <View>
-            <GestureDetector gesture={createGesture} touchAction="pan-y">
-              <View collapsable={false}>
-                <HourLines isToday={day.isToday} />
-              </View>
-            </GestureDetector>
+            <HourLines isToday={day.isToday} />
+            {deferredDay && <GridBackground day={deferredDay} drag={drag} />}
             {day.isToday && <NowLine />}
             {day.blocks.map(renderBlock)}
-            <DragOutline drag={drag} blocks={day.blocks} />
+            {deferredDay && <DragOutline drag={drag} blocks={deferredDay.blocks} />}
           </View>
         </Animated.ScrollView>
       </GestureDetector>
       {day.isLoaded && day.blocks.length === 0 && !day.isDayOff && (
         <EmptyDayCard isPast={day.isPast} drag={drag} visibleHeight={visibleHeight} />
       )}
-      <DragFeedback drag={drag} {...scrollState} />
+      {deferredDay && <DragFeedback drag={drag} {...scrollState} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flag from 'lucide-react-native/icons/flag';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -45,13 +45,14 @@ export function useTabBarInset(): number {
 }
 
 interface TabProps {
+  routeName: string;
   label: string;
   icon: LucideIcon;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (routeName: string) => void;
 }
 
-function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
+const Tab = memo(function Tab({ routeName, label, icon, isSelected, onSelect }: TabProps): ReactNode {
   const styles = useStyles();
   const indicatorStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, TIMING),
@@ -63,7 +64,7 @@ function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(routeName)}
       style={styles.tab}
     >
       <View style={styles.icon}>
@@ -83,7 +84,7 @@ function Tab({ label, icon, isSelected, onPress }: TabProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -93,7 +94,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const selectedRoute = state.routes[state.index];
 
   function selectTab(routeName: string): void {
-    const target = state.routes.find((route) => route.name === routeName)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === routeName)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(routeName);
   }
@@ -106,13 +107,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         style={StyleSheet.absoluteFill}
       />
       <View role="tablist" style={styles.bar}>
-        {TABS.map(({ routeName, label, icon }) => (
+        {TABS.map((tab) => (
           <Tab
-            key={routeName}
-            label={label}
-            icon={icon}
-            isSelected={routeName === selectedRoute?.name}
-            onPress={() => selectTab(routeName)}
+            key={tab.routeName}
+            {...tab}
+            isSelected={tab.routeName === selectedRoute?.name}
+            onSelect={selectTab}
           />
         ))}
       </View>

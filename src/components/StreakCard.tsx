@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '@/lib/text';
+
 import { Card } from './Card';
 import { type BeadState, StreakChain } from './StreakChain';
 import { padStates } from './StreakChain/chainPaths';
@@ -37,7 +39,7 @@ export function StreakCard({
           {children}
         </View>
         <View style={styles.figure}>
-          <Text variant="figureLarge">{streakLength.toLocaleString('en-GB')}</Text>
+          <Text variant="figureLarge">{formatNumber(streakLength)}</Text>
           <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
             day streak
           </Text>

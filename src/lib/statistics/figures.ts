@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 
 import { countDays, type LocalDate } from '@/lib/date/localDate';
 import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
+import { formatNumber } from '@/lib/text';
 
 import type { WindowStatistics } from './types';
 
@@ -17,7 +18,7 @@ export function formatCompletionRate({
 
 /** Returns "0.75" or "1,204.5". Two decimals are exact for a multiple of 15 minutes. */
 export function formatTotalHours(totalMinutes: number): string {
-  return (totalMinutes / MINUTES_PER_HOUR).toLocaleString('en-GB', { maximumFractionDigits: 2 });
+  return formatNumber(totalMinutes / MINUTES_PER_HOUR, 2);
 }
 
 /** Averages over the days of `range` from the first check-in through `today`. */

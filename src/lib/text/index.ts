@@ -1,3 +1,10 @@
+import memoize from 'lodash/memoize';
+
+// Hermes builds a native formatter on each call of toLocaleString, so formatters are kept.
+const getNumberFormat = memoize(
+  (maximumFractionDigits: number) => new Intl.NumberFormat('en-GB', { maximumFractionDigits }),
+);
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -18,7 +25,12 @@ export function toCaseFoldedKey(text: string): string {
   return foldedText.replaceAll('ς', 'σ').replaceAll('i\u0307', 'i').normalize('NFKC');
 }
 
+/** Returns "1,200", or "1.25" when `maxFractionDigits` is 2. */
+export function formatNumber(value: number, maxFractionDigits = 0): string {
+  return getNumberFormat(maxFractionDigits).format(value);
+}
+
 /** Returns "1 day" or "1,200 days". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -13,6 +13,7 @@ import { MINUTES_PER_HOUR } from '@/lib/date/localTime';
 import { getGoalStatus } from '@/lib/goals/status';
 import type { GoalDetail } from '@/lib/goals/types';
 import { canCheckIn } from '@/lib/schedule/status';
+import { formatNumber } from '@/lib/text';
 import { useNow, useSetting } from '@/store/hooks';
 import type { ColorToken } from '@/theme/palettes';
 
@@ -25,7 +26,7 @@ const SINGLE_ROW_MIN_WIDTH = 280;
 function formatTotalDuration(totalMinutes: number): string {
   const hours = totalMinutes / MINUTES_PER_HOUR;
   if (hours < 1) return formatDuration(totalMinutes);
-  return `${hours.toLocaleString('en-GB', { maximumFractionDigits: hours < 100 ? 1 : 0 })} h`;
+  return `${formatNumber(hours, hours < 100 ? 1 : 0)} h`;
 }
 
 interface FigureProps {
@@ -35,7 +36,7 @@ interface FigureProps {
 }
 
 function Figure({ label, value, color }: FigureProps): ReactNode {
-  const valueText = value.toLocaleString('en-GB');
+  const valueText = typeof value === 'number' ? formatNumber(value) : value;
   const isHalfWidth =
     useCardContentWidth() / useWindowDimensions().fontScale < SINGLE_ROW_MIN_WIDTH;
 

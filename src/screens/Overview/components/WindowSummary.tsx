@@ -9,7 +9,7 @@ import {
   getDailyAverageMinutes,
 } from '@/lib/statistics/figures';
 import type { WindowStatistics } from '@/lib/statistics/types';
-import { formatCount } from '@/lib/text';
+import { formatCount, formatNumber } from '@/lib/text';
 import { useToday } from '@/store/hooks';
 
 import { EmptyWindow } from './EmptyWindow';
@@ -32,7 +32,7 @@ export function WindowSummary({ statistics }: { statistics: WindowStatistics }):
           caption={
             blockCount === 0
               ? 'No blocks due'
-              : `${doneCount.toLocaleString('en-GB')} of ${formatCount(blockCount, 'block')}`
+              : `${formatNumber(doneCount)} of ${formatCount(blockCount, 'block')}`
           }
         />
         <FigureCard

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { DataSummary } from '@/lib/backup/dataSummary';
+import { formatNumber } from '@/lib/text';
 import { createStyleHook, RADIUS } from '@/theme';
 
 const ROWS = [
@@ -31,8 +32,8 @@ export function SummaryComparison({ stored, backup }: SummaryComparisonProps): R
         </Text>
       </View>
       {ROWS.map(({ key, label }) => {
-        const storedCount = stored[key].toLocaleString('en-GB');
-        const backupCount = backup[key].toLocaleString('en-GB');
+        const storedCount = formatNumber(stored[key]);
+        const backupCount = formatNumber(backup[key]);
         return (
           <View
             key={key}

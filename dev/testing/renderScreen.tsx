@@ -15,7 +15,7 @@ import { launchApp } from './launchApp';
 const APP_DIRECTORY = join(__dirname, '../../app');
 
 /** The equivalent of Metro's `require.context`, which Jest lacks. */
-const routeContext = Object.assign(
+export const routeContext = Object.assign(
   (routePath: string) => jest.requireActual<object>(join(APP_DIRECTORY, routePath)),
   {
     id: APP_DIRECTORY,

@@ -5,20 +5,17 @@ import { PaperProvider } from 'react-native-paper';
 
 import { useSetting } from '@/store/hooks';
 
-import { DARK_THEME, LIGHT_THEME, ThemeContext } from '.';
+import { DARK_THEME, LIGHT_THEME } from '.';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const appearance = useSetting('appearance');
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
-  const theme = isDark ? DARK_THEME : LIGHT_THEME;
 
   return (
-    <ThemeContext value={theme}>
-      <PaperProvider theme={theme}>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
-        {children}
-      </PaperProvider>
-    </ThemeContext>
+    <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
   );
 }

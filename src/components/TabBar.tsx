@@ -52,7 +52,13 @@ interface TabProps {
   onSelect: (routeName: string) => void;
 }
 
-const Tab = memo(function Tab({ routeName, label, icon, isSelected, onSelect }: TabProps): ReactNode {
+const Tab = memo(function Tab({
+  routeName,
+  label,
+  icon,
+  isSelected,
+  onSelect,
+}: TabProps): ReactNode {
   const styles = useStyles();
   const indicatorStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, TIMING),

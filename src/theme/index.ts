@@ -1,8 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { DefaultTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 import { FONT_FAMILIES } from './typography';
@@ -70,10 +69,8 @@ function createTheme(palette: Palette, { dark }: { dark: boolean }): AppTheme {
 export const LIGHT_THEME = createTheme(LIGHT_PALETTE, { dark: false });
 export const DARK_THEME = createTheme(DARK_PALETTE, { dark: true });
 
-export const ThemeContext = createContext(LIGHT_THEME);
-
 export function useTheme(): AppTheme {
-  return use(ThemeContext);
+  return usePaperTheme<AppTheme>().dark ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Returns a hook for a style sheet that is created once for each theme. */

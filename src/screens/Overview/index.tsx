@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '@/components/QueryFallback';
@@ -19,8 +19,6 @@ import { WindowSelector } from './components/WindowSelector';
 import { WindowSummary } from './components/WindowSummary';
 
 const DEFAULT_DAY_COUNT = 30;
-/** At most two rows show below the figures on a phone. */
-const FIRST_FRAME_TILE_COUNT = 2 * MOSAIC_COLUMN_COUNT;
 
 export function OverviewScreen(): ReactNode {
   const paddingBottom = useTabBarInset();
@@ -34,8 +32,6 @@ export function OverviewScreen(): ReactNode {
   const failedQuery = [statisticsQuery, checkInsQuery].find((query) => query.isError);
   const statistics = failedQuery ? undefined : statisticsQuery.data;
   const checkIns = (statistics && checkInsQuery.data?.pages.flat()) ?? [];
-  // FlashList ignores its header's height at first, and would draw a whole viewport of hidden tiles.
-  const isFirstFrame = useDeferredValue(checkIns.length === 0, true);
 
   return (
     <Screen>
@@ -43,7 +39,7 @@ export function OverviewScreen(): ReactNode {
         <JournalButton />
       </TabHeader>
       <RecyclingList
-        data={isFirstFrame ? checkIns.slice(0, FIRST_FRAME_TILE_COUNT) : checkIns}
+        data={checkIns}
         numColumns={MOSAIC_COLUMN_COUNT}
         renderItem={({ item, index }) => (
           <MosaicTile checkIn={item} index={index} tileCount={statistics?.doneCount ?? 0} />
@@ -59,7 +55,7 @@ export function OverviewScreen(): ReactNode {
           </View>
         }
         onEndReached={() => {
-          if (!isFirstFrame && checkInsQuery.hasNextPage) void checkInsQuery.fetchNextPage();
+          if (checkInsQuery.hasNextPage) void checkInsQuery.fetchNextPage();
         }}
         // Following a tile to its index in another window would scroll the figures away.
         maintainVisibleContentPosition={{ disabled: true }}
